@@ -1,0 +1,14 @@
+export function createFakeKeepAwake() {
+    const activeTags = new Set();
+
+    return {
+        async activate(tag) {
+            activeTags.add(tag);
+        },
+        async deactivate(tag) {
+            activeTags.delete(tag);
+        },
+
+        isAwake: () => activeTags.size > 0,
+    };
+}
