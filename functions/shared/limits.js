@@ -1,0 +1,25 @@
+// firestore.rules repeats these values; tests/rules/fields.test.js fails when the two disagree.
+export const LIMITS = {
+    nameLength: 60,
+    notesLength: 2000,
+    emailLength: 254,
+    voidReasonLength: 200,
+    photoBytes: 200 * 1024,
+    entrantCount: 500,
+    goalHistoryCount: 1040,
+    workoutBlockCount: 20,
+    workoutStepsPerBlock: 10,
+    rollerDiameterMm: { min: 20, max: 200 },
+    weightKg: { min: 0.5, max: 120 },
+    shoulderHeightM: { min: 0.1, max: 1.2 },
+    weeklyGoalM: { min: 1, max: 1_000_000 },
+    thresholdMs: { min: 0.3, max: 15 },
+    // The recorder drops readings above 15 m/s; the margin keeps an interpolated sample from invalidating a session.
+    measuredSpeedMs: { min: 0, max: 16 },
+    distanceM: { min: 0, max: 350_000 },
+    activeSec: { min: 0, max: 21_600 },
+    competitionRunSec: { min: 10, max: 1800 },
+    repeatCount: { min: 1, max: 99 },
+    stepDurationSec: { min: 1, max: 21_600 },
+    stepDistanceM: { min: 1, max: 100_000 },
+};
