@@ -1,0 +1,9 @@
+export function createFakeHaptics() {
+    const playedPatterns = [];
+    return {
+        play(pattern) {
+            playedPatterns.push(pattern);
+        },
+        playedPatterns,
+    };
+}

@@ -1,0 +1,9 @@
+export function createFakeSpeech() {
+    const spokenTexts = [];
+    return {
+        speak(text) {
+            spokenTexts.push(text);
+        },
+        spokenTexts,
+    };
+}

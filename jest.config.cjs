@@ -1,0 +1,63 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Packages that publish untranspiled source.
+const TRANSFORMED_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'victory-(?!vendor)',
+];
+
+function createNodeProject(displayName, testMatch) {
+    return {
+        displayName,
+        testMatch,
+        testEnvironment: 'node',
+        testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+    };
+}
+
+function createNativeProject(displayName, { watchPlugins, ...preset }, testMatch) {
+    return {
+        ...preset,
+        displayName,
+        testMatch,
+        // Firebase's Node builds reach the emulators from Jest; its React Native builds need XMLHttpRequest.
+        testEnvironment: 'node',
+        testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+        resolver: 'react-native-worklets/jest/resolver',
+        transformIgnorePatterns: [
+            `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+            ...preset.transformIgnorePatterns.slice(1),
+        ],
+        setupFiles: [
+            '<rootDir>/tests/support/keepNodeFetch.js',
+            ...preset.setupFiles,
+            'react-native-gesture-handler/jestSetup',
+        ],
+        setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeTests.js'],
+    };
+}
+
+const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.jsx'];
+
+module.exports = {
+    testTimeout: 120_000,
+    projects: [
+        createNodeProject('unit', ['<rootDir>/{src,functions,dev,scripts,plugins,tests/unit}/**/*.test.js']),
+        createNativeProject('adapters', iosPreset, [
+            '<rootDir>/src/adapters/**/*.test.js',
+            '<rootDir>/{src,dev}/**/*.test.jsx',
+        ]),
+        createNodeProject('emulator', ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js']),
+        createNativeProject('ios', iosPreset, acceptanceTests),
+        createNativeProject('android', androidPreset, acceptanceTests),
+        createNodeProject('native', ['<rootDir>/tests/native/**/*.test.js']),
+        createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.js']),
+    ],
+};
