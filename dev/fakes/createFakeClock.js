@@ -12,8 +12,9 @@ export function createFakeClock({ startMillis = DEFAULT_START_MILLIS } = {}) {
     /** Fires the earliest timer due by `targetMillis` and returns whether there was one. */
     function fireNextTimer(targetMillis) {
         let nextTimer = null;
-        for (const timer of areTimersFrozen ? [] : timers) {
-            if (timer.dueMillis <= targetMillis && (!nextTimer || timer.dueMillis < nextTimer.dueMillis)) {
+        for (const timer of timers) {
+            const isDue = timer.dueMillis <= targetMillis && (timer.isNative || !areTimersFrozen);
+            if (isDue && (!nextTimer || timer.dueMillis < nextTimer.dueMillis)) {
                 nextTimer = timer;
             }
         }
@@ -31,17 +32,25 @@ export function createFakeClock({ startMillis = DEFAULT_START_MILLIS } = {}) {
         while (fireNextTimer(targetMillis));
     }
 
-    return {
-        now: () => epochOffsetMillis + monotonicMillis,
-        getMonotonicMillis: () => monotonicMillis,
-        setTimer(callback, delayMillis) {
-            const timer = { callback, dueMillis: monotonicMillis + Math.max(0, delayMillis) };
-            timers.add(timer);
-            return () => {
-                timers.delete(timer);
-            };
-        },
+    function createClockAdapter({ isNative }) {
+        return {
+            now: () => epochOffsetMillis + monotonicMillis,
+            getMonotonicMillis: () => monotonicMillis,
+            setTimer(callback, delayMillis) {
+                const timer = { callback, dueMillis: monotonicMillis + Math.max(0, delayMillis), isNative };
+                timers.add(timer);
+                return () => {
+                    timers.delete(timer);
+                };
+            },
+        };
+    }
 
+    return {
+        ...createClockAdapter({ isNative: false }),
+
+        /** The same clock for fakes of native modules: `freezeTimers` does not hold its timers. */
+        nativeClock: createClockAdapter({ isNative: true }),
         /** Moves time forward and fires each due timer at its due time. */
         advance,
         /** Like `advance`, and lets pending promises settle before and after each timer. */
@@ -55,7 +64,7 @@ export function createFakeClock({ startMillis = DEFAULT_START_MILLIS } = {}) {
         jump(millis) {
             epochOffsetMillis += millis;
         },
-        /** Holds all timers, as Android does in the background. */
+        /** Holds the app's timers, as Android does in the background. */
         freezeTimers() {
             areTimersFrozen = true;
         },
@@ -64,6 +73,6 @@ export function createFakeClock({ startMillis = DEFAULT_START_MILLIS } = {}) {
             areTimersFrozen = false;
             advance(0);
         },
-        getTimerCount: () => timers.size,
+        getTimerCount: () => [...timers].filter((timer) => !timer.isNative).length,
     };
 }
