@@ -17,7 +17,6 @@ export const INSTANT_FIELDS = [
     'endedAt',
     'expiresAt',
     'hideBeforeAt',
-    'rerunRequestedAt',
     'sentAt',
     'serverUpdatedAt',
     'startedAt',

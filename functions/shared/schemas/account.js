@@ -1,9 +1,7 @@
 import { object, string } from 'yup';
 
 import { LIMITS } from '../limits.js';
-import { idSchema, instantSchema, makeOptional, nameSchema, rollerDiameterSchema } from './fields.js';
-
-const MAX_SENSOR_NAME_LENGTH = 248;
+import { idSchema, instantSchema, nameSchema, rollerDiameterSchema, sensorNameSchema } from './fields.js';
 
 export const userSchema = object({
     email: string().required().max(LIMITS.emailLength),
@@ -16,6 +14,5 @@ export const treadmillSchema = object({
     userId: idSchema,
     nickname: nameSchema,
     rollerDiameterMm: rollerDiameterSchema,
-    // The Bluetooth device name, as advertised: it is neither typed nor trimmed.
-    sensorName: makeOptional(string().max(MAX_SENSOR_NAME_LENGTH)),
+    sensorName: sensorNameSchema,
 });

@@ -14,7 +14,7 @@ import {
     optionalNameSchema,
     rollerDiameterSchema,
     samplesSchema,
-    secondCountSchema,
+    sensorNameSchema,
 } from './fields.js';
 
 export const competitionSchema = object({
@@ -26,8 +26,9 @@ export const competitionSchema = object({
     ),
     metric: string().required().oneOf(['distance', 'topSpeed']),
     status: string().required().oneOf(['draft', 'running', 'done']).default('draft'),
-    treadmillId: makeOptional(idSchema),
-    rollerDiameterMm: makeOptional(rollerDiameterSchema),
+    treadmillId: idSchema,
+    rollerDiameterMm: rollerDiameterSchema,
+    sensorName: sensorNameSchema,
     deviceId: idSchema,
 });
 
@@ -36,9 +37,10 @@ export const entrantSchema = object({
     name: nameSchema,
     className: optionalNameSchema,
     dogId: makeOptional(idSchema),
+    entryNumber: number().required().integer().min(1),
     queuePos: number().required(),
     isWithdrawn: boolean().required().default(false),
-    rerunRequestedAt: makeOptional(instantSchema),
+    plannedRunCount: createRangeSchema(LIMITS.plannedRunCount).integer().default(1),
     deviceId: idSchema,
 });
 
@@ -50,7 +52,7 @@ export const runSchema = object({
     at: instantSchema,
     distanceM: distanceSchema,
     topMs: measuredSpeedSchema,
-    activeSec: secondCountSchema,
+    activeSec: createRangeSchema({ min: 1, max: LIMITS.competitionRunSec.max }).integer(),
     rollerDiameterMm: rollerDiameterSchema,
     samples: samplesSchema,
     voidReason: makeOptional(createTextSchema(LIMITS.voidReasonLength).min(1, 'Enter a reason.')),

@@ -58,6 +58,9 @@ export const optionalNameSchema = makeOptional(createTextSchema(LIMITS.nameLengt
 
 export const notesSchema = makeOptional(createTextSchema(LIMITS.notesLength));
 
+// The Bluetooth device name as advertised, so it is not trimmed.
+export const sensorNameSchema = makeOptional(string().max(LIMITS.sensorNameLength));
+
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 export const emailSchema = string()
