@@ -1,0 +1,14 @@
+import { getHolderKey, isLockHolder } from '../../../functions/shared/competitionLock.js';
+
+/**
+ * Describes the lock from the view of one `device` (`{ userId, deviceId }`). `lock` is null until the competition is
+ * first handed on. `lostAt` is when this device lost the lock, or null if it holds it or never did.
+ */
+export function getLockState(competition, lock, device) {
+    const isHolder = isLockHolder(competition, lock, device);
+    return {
+        isHolder,
+        isHeldByOwnAccount: (lock?.holderUserId ?? competition.ownerId) === device.userId,
+        lostAt: isHolder ? null : (lock?.lockHistory[getHolderKey(device.userId, device.deviceId)] ?? null),
+    };
+}
