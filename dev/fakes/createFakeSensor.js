@@ -2,6 +2,7 @@ import { createObservable } from '../../src/utils/createObservable.js';
 import { createSimulatedSensor } from '../simulator/createSimulatedSensor.js';
 
 const CONNECT_LATENCY_MILLIS = 100;
+const CONNECT_TIMEOUT_MILLIS = 10_000;
 const ADVERTISING_INTERVAL_MILLIS = 500;
 
 /**
@@ -11,9 +12,9 @@ const ADVERTISING_INTERVAL_MILLIS = 500;
 export function createFakeSensor({ clock: appClock }) {
     const clock = appClock.nativeClock ?? appClock;
     const bluetooth = createObservable('ready');
-    const locationAccess = createObservable('granted');
     const sensorsById = new Map();
     const connectCalls = [];
+    let locationAccess = 'granted';
     let connectionLimit = Infinity;
     let scanStartCount = 0;
 
@@ -35,9 +36,9 @@ export function createFakeSensor({ clock: appClock }) {
         return () => cancelTimer();
     }
 
-    function connect(sensorId, { timeoutMillis, onConnect, onPacket, onBatteryLevel, onClose }) {
+    function connect(sensorId, { onConnect, onPacket, onBatteryLevel, onClose }) {
         connectCalls.push(sensorId);
-        const deadlineMillis = clock.getMonotonicMillis() + (timeoutMillis ?? Infinity);
+        const deadlineMillis = clock.getMonotonicMillis() + CONNECT_TIMEOUT_MILLIS;
         let cancelTimer = clock.setTimer(tryLink, CONNECT_LATENCY_MILLIS);
         let linkedSensor = null;
 
@@ -72,8 +73,8 @@ export function createFakeSensor({ clock: appClock }) {
         bluetooth,
         requestAccess: async () => {},
         refreshAccess: async () => {},
-        requestLocationAccess: async () => locationAccess.getSnapshot(),
-        getLocationAccess: async () => locationAccess.getSnapshot(),
+        requestLocationAccess: async () => locationAccess,
+        getLocationAccess: async () => locationAccess,
         startScan,
         connect,
         readRssi: async (sensorId) => sensorsById.get(sensorId)?.getSnapshot().rssi ?? null,
@@ -92,7 +93,9 @@ export function createFakeSensor({ clock: appClock }) {
                 getSensors().forEach((sensor) => sensor.dropLink());
             }
         },
-        setLocationAccess: locationAccess.setSnapshot,
+        setLocationAccess(access) {
+            locationAccess = access;
+        },
         setConnectionLimit(limit) {
             connectionLimit = limit;
         },

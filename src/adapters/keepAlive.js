@@ -1,0 +1,95 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+const TASK_NAME = 'recording-keep-alive';
+const ANDROID_13_API_LEVEL = 33;
+
+const LOCATION_OPTIONS = {
+    accuracy: Location.Accuracy.Lowest,
+    timeInterval: 60_000,
+    foregroundService: {
+        notificationTitle: 'Trotwell is recording',
+        notificationBody: 'Tap to return to the session.',
+        // Swiping the app away must not end a recording.
+        killServiceOnDestroy: false,
+    },
+};
+
+// Tasks must be defined when the bundle loads. Only the service matters, so positions are discarded.
+TaskManager.defineTask(TASK_NAME, async () => {});
+
+function toPermissionStatus({ granted, status, canAskAgain }) {
+    if (granted) {
+        return 'granted';
+    }
+    if (status === Location.PermissionStatus.UNDETERMINED) {
+        return 'undetermined';
+    }
+    return canAskAgain ? 'denied' : 'blocked';
+}
+
+async function getPermission() {
+    return toPermissionStatus(await Location.getForegroundPermissionsAsync());
+}
+
+async function requestPermission() {
+    const permission = toPermissionStatus(await Location.requestForegroundPermissionsAsync());
+    // The service also runs without this permission, but its notification is then hidden.
+    if (permission === 'granted' && Platform.Version >= ANDROID_13_API_LEVEL) {
+        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    }
+    return permission;
+}
+
+async function startService() {
+    if ((await getPermission()) !== 'granted') {
+        return 'permission-missing';
+    }
+    if (!(await Location.hasServicesEnabledAsync())) {
+        return 'location-off';
+    }
+    // A registered task outlives the process but its service does not, so it is always registered again.
+    await Location.startLocationUpdatesAsync(TASK_NAME, LOCATION_OPTIONS);
+    return 'running';
+}
+
+async function stopService() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+}
+
+function createForegroundService() {
+    let lastOperation = Promise.resolve();
+
+    /** Runs operations in call order, so that a slow start cannot outlive a later stop. */
+    function enqueueOperation(operation) {
+        lastOperation = lastOperation.then(operation).catch(() => 'failed');
+        return lastOperation;
+    }
+
+    return {
+        getPermission,
+        requestPermission,
+        start: () => enqueueOperation(startService),
+        stop: () => enqueueOperation(stopService),
+    };
+}
+
+/**
+ * Keeps the process alive during a recording. `start` resolves 'running', 'permission-missing',
+ * 'location-off' or 'failed', and works only in the foreground.
+ */
+export function createKeepAlive() {
+    if (Platform.OS === 'android') {
+        return createForegroundService();
+    }
+    // On iOS the bluetooth-central background mode wakes the app for each packet.
+    return {
+        getPermission: async () => 'granted',
+        requestPermission: async () => 'granted',
+        start: async () => 'running',
+        stop: async () => {},
+    };
+}
