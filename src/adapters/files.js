@@ -52,7 +52,7 @@ function getUnusedFileName(directory, fileName) {
     const baseName = Paths.basename(fileName, extension);
     let candidate = fileName;
     for (let copyNumber = 2; new File(directory, candidate).exists; copyNumber += 1) {
-        candidate = `${baseName} (${copyNumber})${extension}`;
+        candidate = `${baseName}-${copyNumber}${extension}`;
     }
     return candidate;
 }
