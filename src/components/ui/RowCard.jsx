@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import Card from './Card.jsx';
+import RowList from './RowList.jsx';
+
+export default function RowCard({ children, style }) {
+    return (
+        <Card style={[styles.card, style]}>
+            <RowList>{children}</RowList>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: SPACING.xs / 2 },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import AppText from './AppText.jsx';
+import TextButton from './TextButton.jsx';
+
+/** The title of a section or a card, with a link (`actionLabel`, `onAction`) or a `trailing` element at its right. */
+export default function SectionHeader({ title, subtitle, actionLabel, onAction, trailing }) {
+    return (
+        <View style={styles.header}>
+            <View style={styles.text}>
+                <AppText variant="heading" role="heading">
+                    {title}
+                </AppText>
+                {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
+            </View>
+            {actionLabel ? <TextButton label={actionLabel} onPress={onAction} style={styles.action} /> : trailing}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { minHeight: 28, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+    text: { flexGrow: 1, flexShrink: 1 },
+    action: { marginVertical: -SPACING.sm },
+});

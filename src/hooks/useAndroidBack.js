@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onBack` in place of the navigator's handling of Android's back button, while the component is mounted. */
+export function useAndroidBack(onBack) {
+    const handleBack = useEffectEvent(onBack);
+
+    useEffect(() => {
+        if (Platform.OS !== 'android') {
+            return undefined;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            handleBack();
+            return true;
+        });
+        return () => subscription.remove();
+    }, []);
+}
