@@ -1,0 +1,14 @@
+import { MIN_MOVING_MS } from '../sensor/speedLimits.js';
+
+export const DEFAULT_ZONES = { walkMaxMs: 1.8, trotMaxMs: 4.0 };
+
+/** @returns {'walk' | 'trot' | 'run' | null} null when speedMs is a standstill. */
+export function getGait(speedMs, { walkMaxMs, trotMaxMs }) {
+    if (speedMs < MIN_MOVING_MS) {
+        return null;
+    }
+    if (speedMs < walkMaxMs) {
+        return 'walk';
+    }
+    return speedMs < trotMaxMs ? 'trot' : 'run';
+}
