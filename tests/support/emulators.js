@@ -11,7 +11,9 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-export const PROJECT_ID = 'demo-trotwell';
+import { EMULATOR_FIREBASE_CONFIG, PROJECT_ID } from '../../dev/emulatorProject.js';
+
+export { PROJECT_ID };
 export const TEST_PASSWORD = 'treadmill2026';
 
 const openClients = new Set();
@@ -39,7 +41,7 @@ export function parseHost(hostAndPort) {
  */
 export function createEmulatorClient({ projectId = PROJECT_ID, hosts = {} } = {}) {
     const resolvedHosts = { ...getEmulatorHosts(), ...hosts };
-    const app = initializeApp({ projectId, apiKey: 'demo-api-key' }, randomUUID());
+    const app = initializeApp({ ...EMULATOR_FIREBASE_CONFIG, projectId }, randomUUID());
 
     const auth = initializeAuth(app);
     connectAuthEmulator(auth, `http://${resolvedHosts.auth}`, { disableWarnings: true });
