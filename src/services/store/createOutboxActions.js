@@ -1,0 +1,65 @@
+import { dependsOnRecord, listItemsLostWith } from './outboxItems.js';
+
+/** Creates the operations that resolve an outbox item, for the uploader and the sync screen. */
+export function createOutboxActions({ outbox, serverCopy, clock }) {
+    const findItem = (sequence) => outbox.getItems().find((item) => item.sequence === sequence);
+
+    /** Earlier items are still in the outbox only if they failed or are held, and a deletion makes them pointless. */
+    async function dropWritesSupersededBy(deletion, sequence) {
+        const isSuperseded = (write) => dependsOnRecord(write, deletion);
+        const earlierItems = outbox.getItems().filter((item) => item.sequence < sequence);
+        for (const { sequence: earlierSequence, writes } of earlierItems) {
+            // A correction keeps its tombstone when its new session is deleted, so the old one does not reappear.
+            if (writes.length > 1 && isSuperseded(writes[0]) && !isSuperseded(writes[1])) {
+                await outbox.updateItem(earlierSequence, { writes: writes.slice(1), failureReason: null });
+            }
+        }
+        await outbox.removeItems((item) => item.sequence < sequence && item.writes.every(isSuperseded));
+    }
+
+    return {
+        /** Records that the server accepted the item. After a kill in between, the item is simply sent again. */
+        async acknowledgeItem(sequence) {
+            for (const write of findItem(sequence)?.writes ?? []) {
+                await serverCopy.applyAcknowledgedWrite(write);
+                if (write.operation === 'delete') {
+                    await dropWritesSupersededBy(write, sequence);
+                }
+            }
+            await outbox.removeItems((item) => item.sequence === sequence);
+        },
+
+        /** Replaces the item's writes after a conflict, and removes the item if none remain. */
+        rewriteItem(sequence, writes) {
+            return writes.length > 0
+                ? outbox.updateItem(sequence, { writes })
+                : outbox.removeItems((item) => item.sequence === sequence);
+        },
+
+        failItem: (sequence, failureReason) => outbox.updateItem(sequence, { failureReason }),
+
+        /** An `updatedAt` from a clock that ran ahead is lowered, or the server would refuse it again. */
+        async retryFailedItems(isRetried = () => true) {
+            for (const item of outbox.getItems().filter((candidate) => candidate.failureReason)) {
+                if (isRetried(item)) {
+                    const nowMillis = Math.round(clock.now());
+                    const writes = item.writes.map((write) => ({
+                        ...write,
+                        updatedAt: Math.min(write.updatedAt, nowMillis),
+                    }));
+                    await outbox.updateItem(item.sequence, { writes, failureReason: null });
+                }
+            }
+        },
+
+        /** Removes a failed item and the items that need a record which it creates. */
+        async discardFailedItem(sequence) {
+            if (findItem(sequence)?.failureReason) {
+                const lostItems = new Set(
+                    listItemsLostWith(outbox.getItems().filter((item) => item.sequence >= sequence)),
+                );
+                await outbox.removeItems((item) => lostItems.has(item));
+            }
+        },
+    };
+}
