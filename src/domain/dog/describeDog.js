@@ -1,14 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
-import { parseCalendarDate } from '../../utils/calendarDates.js';
+import { parseCalendarDate } from '../../utils/calendarDate.js';
+import { formatCount } from '../../utils/formatCount.js';
 
 export const FITNESS_LABELS = { low: 'Low', moderate: 'Moderate', high: 'High', athlete: 'Athlete' };
 
 const MIN_AGE_MONTHS = 4;
 const MAX_AGE_MONTHS = 23;
-
-const formatCount = (count, unit) => `${count} ${unit}${count === 1 ? '' : 's'}`;
 
 /** Returns the age on `date` in weeks for a puppy, then in months, and in years from the second birthday. */
 export function describeAge(birthDate, date) {

@@ -7,22 +7,15 @@ const BYTE_ORDER_MARK = '\ufeff';
 // papaparse's default pattern ends in `.*$`, which does not match a cell that contains a line break.
 const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
 
-function usesDecimalComma(languageTag) {
-    return new Intl.NumberFormat(languageTag).format(0.5).includes(',');
-}
-
 /**
  * Returns the CSV text of `rows`. A column is `{ header, getValue(row, rowIndex), fractionDigits? }`; it is numeric
- * when `fractionDigits` is set, and a null value is an empty cell. Where `languageTag` has a decimal comma the
+ * when `fractionDigits` is set, and a null value is an empty cell. Where `decimalSeparator` is a comma the
  * delimiter is a semicolon, as spreadsheets in those locales expect.
  */
-export function createCsv({ columns, rows, languageTag }) {
-    const hasDecimalComma = usesDecimalComma(languageTag);
-
+export function createCsv({ columns, rows, decimalSeparator }) {
     function formatCell(value, { fractionDigits }) {
         if (value === null || fractionDigits === undefined) return value;
-        const decimal = value.toFixed(fractionDigits);
-        return hasDecimalComma ? decimal.replace('.', ',') : decimal;
+        return value.toFixed(fractionDigits).replace('.', decimalSeparator);
     }
 
     const table = [
@@ -31,6 +24,6 @@ export function createCsv({ columns, rows, languageTag }) {
             columns.map((column) => formatCell(column.getValue(row, rowIndex) ?? null, column)),
         ),
     ];
-    const text = Papa.unparse(table, { delimiter: hasDecimalComma ? ';' : ',', escapeFormulae: FORMULA_PATTERN });
-    return BYTE_ORDER_MARK + text;
+    const delimiter = decimalSeparator === ',' ? ';' : ',';
+    return BYTE_ORDER_MARK + Papa.unparse(table, { delimiter, escapeFormulae: FORMULA_PATTERN });
 }

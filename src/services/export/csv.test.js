@@ -7,7 +7,7 @@ const columns = [
     { header: 'Notes', getValue: (row) => row.notes },
 ];
 
-const createRowCsv = (row, languageTag = 'en-GB') => createCsv({ columns, rows: [row], languageTag });
+const createRowCsv = (row, decimalSeparator = '.') => createCsv({ columns, rows: [row], decimalSeparator });
 const readNotes = (notes) => Papa.parse(createRowCsv({ distanceKm: 1, notes }), { delimiter: ',' }).data[1][1];
 
 test('starts with a byte order mark and ends lines with CRLF', () => {
@@ -15,7 +15,7 @@ test('starts with a byte order mark and ends lines with CRLF', () => {
 });
 
 test('uses a semicolon and a decimal comma in a decimal-comma locale', () => {
-    expect(createRowCsv({ distanceKm: 3.2, notes: '1.5' }, 'de-DE')).toBe('\ufeffDistance (km);Notes\r\n3,20;1.5');
+    expect(createRowCsv({ distanceKm: 3.2, notes: '1.5' }, ',')).toBe('\ufeffDistance (km);Notes\r\n3,20;1.5');
 });
 
 test('writes a missing value as an empty cell', () => {

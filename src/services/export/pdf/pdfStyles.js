@@ -1,3 +1,4 @@
+import { LIGHT_THEME, withOpacity } from '../../../constants/theme.js';
 import {
     CELL_PADDING_PX,
     FIGURE_HEIGHT_PX,
@@ -14,20 +15,22 @@ import {
     TITLE_SIZE_PX,
 } from './pageLayout.js';
 
+const { colors, tones } = LIGHT_THEME;
+
 export const PDF_COLORS = {
-    text: '#111827',
-    secondaryText: '#4b5563',
-    border: '#e5e7eb',
-    surface: '#f5f7fb',
-    brand: '#2563eb',
-    chart: '#3b82f6',
-    chartMuted: '#a8c7fb',
-    chartArea: '#e3edfe',
-    goal: '#b45309',
-    walk: '#10b981',
-    trot: '#3b82f6',
-    run: '#f59e0b',
-    still: '#94a3b8',
+    text: colors.text,
+    secondaryText: colors.secondaryText,
+    border: colors.border,
+    surface: colors.background,
+    brand: colors.link,
+    chart: colors.chart,
+    chartMuted: withOpacity(colors.chart, 0.45),
+    chartArea: tones.primary.tint,
+    goal: tones.warning.text,
+    walk: tones.walk.color,
+    trot: tones.trot.color,
+    run: tones.run.color,
+    still: tones.rest.color,
 };
 
 const { text, secondaryText, border, surface, brand } = PDF_COLORS;
