@@ -28,6 +28,9 @@ export function createFakeSensor({ clock: appClock }) {
 
         function reportAdvertisements() {
             cancelTimer = clock.setTimer(reportAdvertisements, ADVERTISING_INTERVAL_MILLIS);
+            if (locationAccess !== 'granted') {
+                return;
+            }
             for (const sensor of getSensors().filter(isAdvertising)) {
                 onSensor({ id: sensor.id, name: sensor.name, rssi: sensor.getSnapshot().rssi });
             }

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 const isPrecise = (permission) => permission.android?.accuracy === 'fine';
 
 /**
- * Returns 'granted', 'denied', 'blocked' or 'off'. Android delivers scan results only with precise
- * location permission and location services on; iOS needs neither.
+ * Returns 'granted', 'denied', 'blocked' or 'off'. Android can withhold scan results without precise
+ * location permission and location services; iOS needs neither.
  */
 export async function getLocationAccess() {
     if (Platform.OS !== 'android') {

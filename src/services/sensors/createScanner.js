@@ -71,7 +71,8 @@ export function createScanner({ sensor, clock, appState, getSensorIds }) {
     function updateScan() {
         const canScan =
             sensor.bluetooth.getSnapshot() === 'ready' &&
-            state.getSnapshot().locationAccess === 'granted' &&
+            // A refusal does not rule out a scan, since Android 12 can allow one without location.
+            state.getSnapshot().locationAccess !== null &&
             appState.getSnapshot().isActive &&
             // A running scan makes connection attempts fail on many Android phones.
             getSensorIds('connecting').length === 0;
@@ -85,7 +86,11 @@ export function createScanner({ sensor, clock, appState, getSensorIds }) {
     }
 
     function setLocationAccess(locationAccess) {
-        state.updateSnapshot({ locationAccess });
+        // A scan started without access stays silent after it is granted.
+        if (locationAccess !== state.getSnapshot().locationAccess) {
+            scan.stop();
+            state.updateSnapshot({ locationAccess });
+        }
         updateScan();
     }
 

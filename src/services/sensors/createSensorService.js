@@ -37,7 +37,7 @@ export function createSensorService({ sensor, clock, appState }) {
             }
         },
 
-        /** Fills `scanResults`, once access is granted, until the returned function is called. */
+        /** Fills `scanResults`, once access was requested, until the returned function is called. */
         openScan: scanner.openScan,
 
         /**
