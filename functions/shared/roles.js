@@ -1,5 +1,13 @@
 export const SHARE_ROLES = ['coowner', 'trainer', 'viewer'];
 
+export const ROLE_LABELS = { owner: 'Owner', coowner: 'Co-owner', trainer: 'Trainer', viewer: 'Viewer' };
+
+export const ROLE_DESCRIPTIONS = {
+    coowner: 'Can record sessions and edit the profile.',
+    trainer: 'Can record sessions, but not edit the profile.',
+    viewer: 'Can see the profile and sessions, but change nothing.',
+};
+
 const ROLES_BY_PERMISSION = {
     read: ['owner', 'coowner', 'trainer', 'viewer'],
     record: ['owner', 'coowner', 'trainer'],

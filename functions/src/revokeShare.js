@@ -1,0 +1,26 @@
+import { idSchema } from '../shared/schemas/fields.js';
+import { database, queryByField, readRecord, toDocument } from './support/database.js';
+import { defineCallable } from './support/defineCallable.js';
+import { getShareReference, requireDogPermission } from './support/dogAccess.js';
+
+const requestShape = { dogId: idSchema, userId: idSchema };
+
+/** Ends the access of `userId`. The caller is the dog's owner, or that member leaving. */
+export const revokeShare = defineCallable({ requestShape }, ({ dogId, userId }, caller) =>
+    database.runTransaction(async (transaction) => {
+        if (userId !== caller.userId) {
+            await requireDogPermission(transaction, dogId, caller.userId, 'manage');
+        }
+        const reference = getShareReference(dogId, userId);
+        const share = await readRecord(transaction, reference);
+        if (share?.status !== 'active') {
+            return;
+        }
+        // A member whose share expired can have a new invitation, which would restore the access.
+        const invitations = await transaction.get(
+            queryByField('invitations', 'dogId', dogId).where('invitedEmail', '==', share.invitedEmail),
+        );
+        invitations.docs.forEach(({ ref }) => transaction.delete(ref));
+        transaction.update(reference, toDocument({ status: 'revoked', ownerEmail: null, updatedAt: Date.now() }));
+    }),
+);
