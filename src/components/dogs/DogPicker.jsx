@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROLE_LABELS } from '../../../functions/shared/roles.js';
 import { MIN_SEARCHABLE_DOG_COUNT, searchDogs } from '../../domain/dog/searchDogs.js';
 import { useDogs } from '../../hooks/useDogs.js';
 import AppText from '../ui/AppText.jsx';
@@ -9,9 +10,8 @@ import OptionRow from '../ui/OptionRow.jsx';
 import RowList from '../ui/RowList.jsx';
 import DogAvatar from './DogAvatar.jsx';
 import DogSearchInput from './DogSearchInput.jsx';
-import { getRoleLabel } from './RoleBadge.jsx';
 
-const describeOption = (dog) => [dog.breed, dog.role !== 'owner' && getRoleLabel(dog.role)].filter(Boolean).join(' · ');
+const describeOption = (dog) => [dog.breed, dog.role !== 'owner' && ROLE_LABELS[dog.role]].filter(Boolean).join(' · ');
 
 /** A sheet, shown while mounted, of `dogs` (by default all). A choice calls `onClose()` and then `onSelect(dog)`. */
 export default function DogPicker({ title = 'Choose a dog', dogs, selectedDogId, onSelect, onClose }) {

@@ -1,16 +1,8 @@
+import { ROLE_LABELS } from '../../../functions/shared/roles.js';
 import Badge from '../ui/Badge.jsx';
 
-const BADGE_BY_ROLE = {
-    owner: { label: 'Owner', tone: 'primary' },
-    coowner: { label: 'Co-owner', tone: 'primary' },
-    trainer: { label: 'Trainer', tone: 'warning' },
-    viewer: { label: 'Viewer', tone: 'neutral' },
-};
-
-export function getRoleLabel(role) {
-    return BADGE_BY_ROLE[role].label;
-}
+const TONE_BY_ROLE = { owner: 'primary', coowner: 'primary', trainer: 'warning', viewer: 'neutral' };
 
 export default function RoleBadge({ role, style }) {
-    return <Badge {...BADGE_BY_ROLE[role]} style={style} />;
+    return <Badge label={ROLE_LABELS[role]} tone={TONE_BY_ROLE[role]} style={style} />;
 }
