@@ -1,0 +1,20 @@
+import { listWeekStartDates, shiftWeek } from './weeks.js';
+
+export const TREND_WEEK_COUNT = 4;
+
+function sumPeriodBefore(distanceByWeek, weekStartDate) {
+    return listWeekStartDates(shiftWeek(weekStartDate, -TREND_WEEK_COUNT), shiftWeek(weekStartDate, -1)).reduce(
+        (totalM, date) => totalM + (distanceByWeek.get(date) ?? 0),
+        0,
+    );
+}
+
+/**
+ * Returns the signed whole percentage by which the last four finished weeks differ from the four before them,
+ * or null when those earlier weeks have no distance to compare with.
+ */
+export function getTrendPercent(distanceByWeek, currentWeekStartDate) {
+    const recentM = sumPeriodBefore(distanceByWeek, currentWeekStartDate);
+    const earlierM = sumPeriodBefore(distanceByWeek, shiftWeek(currentWeekStartDate, -TREND_WEEK_COUNT));
+    return earlierM === 0 ? null : Math.round((recentM * 100) / earlierM) - 100;
+}
