@@ -1,0 +1,55 @@
+import { DEFAULT_ZONES } from '../../domain/session/gait.js';
+
+const CONNECTED_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
+
+export function createRecordingError(reason, message) {
+    return Object.assign(new Error(message), { reason });
+}
+
+export function pickDogFields({ id, name, photoPath = null, walkMaxMs, trotMaxMs }) {
+    return {
+        id,
+        name,
+        photoPath,
+        walkMaxMs: walkMaxMs ?? DEFAULT_ZONES.walkMaxMs,
+        trotMaxMs: trotMaxMs ?? DEFAULT_ZONES.trotMaxMs,
+    };
+}
+
+/** Copies what a recording needs, so that a later edit or deletion of the dog or treadmill cannot change it. */
+export function buildHeader({ id, name, dog, treadmill, sensorId, workout, durationLimitSec, context, route }) {
+    const recordedDog = dog ? pickDogFields(dog) : null;
+    const { walkMaxMs, trotMaxMs } = recordedDog ?? DEFAULT_ZONES;
+    return {
+        id,
+        name: name ?? dog.name,
+        dog: recordedDog,
+        treadmill: { id: treadmill.id, nickname: treadmill.nickname, rollerDiameterMm: treadmill.rollerDiameterMm },
+        sensorId: sensorId ?? null,
+        zones: { walkMaxMs, trotMaxMs },
+        workout: workout ?? null,
+        durationLimitSec: durationLimitSec ?? null,
+        context: context ?? null,
+        route: route ?? null,
+    };
+}
+
+/** Throws an error with a `reason`, and the other `recording` where there is one, if `header` cannot start. */
+export function assertCanStart(header, { snapshots, isUpdateRequired }) {
+    if (isUpdateRequired) {
+        throw createRecordingError('updateRequired', 'The app version is below minimumAppVersion');
+    }
+    if (header.sensorId === null) {
+        throw createRecordingError('notPaired', `Treadmill ${header.treadmill.id} has no sensor on this phone`);
+    }
+    for (const recording of snapshots.filter(({ status }) => CONNECTED_STATUSES.includes(status))) {
+        if (header.dog && recording.dog?.id === header.dog.id) {
+            const error = createRecordingError('dogBusy', `Dog ${header.dog.id} is in recording ${recording.id}`);
+            throw Object.assign(error, { recording });
+        }
+        if (recording.sensorId === header.sensorId || recording.treadmill.id === header.treadmill.id) {
+            const error = createRecordingError('sensorBusy', `The sensor is in use by recording ${recording.id}`);
+            throw Object.assign(error, { recording });
+        }
+    }
+}
