@@ -9,9 +9,9 @@ const THROWN_VALUE_SECTIONS = ['ErrorUtils globalHandler', 'promise rejection tr
 function removeUserData(event) {
     const code = String(event.originalError?.code ?? event.originalError?.reason ?? '');
     for (const error of event.errors) {
+        // The stack parser takes further lines of a multi-line message for frames.
+        error.stacktrace = error.stacktrace.filter((frame) => frame.file && !error.errorMessage.includes(frame.file));
         error.errorMessage = ERROR_CODE_PATTERN.test(code) ? code : '';
-        // The stack parser takes each further line of a multi-line message for a frame without a line number.
-        error.stacktrace = error.stacktrace.filter((frame) => frame.lineNumber !== undefined);
     }
     THROWN_VALUE_SECTIONS.forEach((section) => event.clearMetadata(section));
 }

@@ -3,7 +3,13 @@ import { createObservable } from '../utils/createObservable.js';
 
 const STORAGE_KEY = getDeviceKey('preferences');
 
-const DEFAULT_PREFERENCES = { deviceId: null, theme: 'system', lastUser: null, minimumAppVersion: null };
+const DEFAULT_PREFERENCES = {
+    deviceId: null,
+    theme: 'system',
+    lastUser: null,
+    hasSignedIn: false,
+    minimumAppVersion: null,
+};
 
 /** The settings of this phone, whichever account is signed in. The snapshot holds the defaults until `load` resolves. */
 export function createDevicePreferences({ storage, createId }) {

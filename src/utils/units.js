@@ -22,6 +22,8 @@ const LENGTH_UNITS = {
 
 const WEIGHT_UNITS = { kg: createUnit('kg', 1), lb: createUnit('lb', 0.45359237) };
 
+export const UNIT_NAMES = { km: 'Kilometres', mi: 'Miles', kg: 'Kilograms', lb: 'Pounds' };
+
 /** Returns `{ distance, shortDistance, height, speed, weight }`, each as `{ symbol, fromSi, toSi }`. */
 export function getUnits({ unitsDistance, unitsWeight }) {
     return { ...LENGTH_UNITS[unitsDistance], weight: WEIGHT_UNITS[unitsWeight] };

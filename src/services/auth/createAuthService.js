@@ -30,7 +30,9 @@ export function createAuthService({ firebaseAuth, devicePreferences, clock, cras
         if (JSON.stringify({ status, user }) === JSON.stringify(state.getSnapshot())) {
             return;
         }
-        devicePreferences.update({ lastUser: user }).catch(crashReporter.reportError);
+        devicePreferences
+            .update({ lastUser: user, ...(user && { hasSignedIn: true }) })
+            .catch(crashReporter.reportError);
         state.setSnapshot({ status, user });
     }
 

@@ -1,0 +1,90 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import LiveSessionBar from '../components/live/LiveSessionBar.jsx';
+import AppText from '../components/ui/AppText.jsx';
+import Icon from '../components/ui/Icon.jsx';
+import Touchable from '../components/ui/Touchable.jsx';
+import { RADIUS, SPACING } from '../constants/theme.js';
+import { useAdapters } from '../context/AdaptersContext.jsx';
+import { useThemedStyles } from '../hooks/useThemedStyles.js';
+import { tabRoutes } from './tabRoutes.js';
+
+export default function TabBar({ state, navigation }) {
+    const { haptics } = useAdapters();
+    const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+    const isFocused = useIsFocused();
+    const insets = useSafeAreaInsets();
+    const styles = useThemedStyles(createStyles);
+
+    function selectTab(index) {
+        const route = state.routes[index];
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (index !== state.index) {
+            haptics.play('selection');
+            navigation.navigate(route.name);
+        }
+    }
+
+    return (
+        <View
+            onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+            style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+        >
+            {isFocused && <LiveSessionBar />}
+            <View role="tablist" style={styles.bar}>
+                {tabRoutes.map(({ name, icon }, index) => {
+                    const isSelected = index === state.index;
+                    const color = isSelected ? 'link' : 'secondaryText';
+                    return (
+                        <Touchable
+                            key={name}
+                            role="tab"
+                            label={name}
+                            aria-selected={isSelected}
+                            onPress={() => selectTab(index)}
+                            style={styles.tab}
+                        >
+                            <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+                            <AppText
+                                variant="captionStrong"
+                                color={color}
+                                numberOfLines={1}
+                                maxFontSizeMultiplier={1.15}
+                                style={styles.label}
+                            >
+                                {name}
+                            </AppText>
+                        </Touchable>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}
+
+const createStyles = ({ colors, shadows }) =>
+    StyleSheet.create({
+        container: {
+            position: 'absolute',
+            left: SPACING.md,
+            right: SPACING.md,
+            bottom: 0,
+            gap: SPACING.sm,
+            pointerEvents: 'box-none',
+        },
+        bar: {
+            height: 64,
+            flexDirection: 'row',
+            paddingHorizontal: SPACING.sm,
+            borderRadius: RADIUS.feature,
+            borderWidth: 1,
+            borderColor: colors.featureBorder,
+            backgroundColor: colors.card,
+            boxShadow: shadows.floating,
+        },
+        tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+        label: { fontSize: 11, lineHeight: 15 },
+    });
