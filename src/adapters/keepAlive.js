@@ -2,6 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
 
+import { createSerialQueue } from '../utils/createSerialQueue.js';
+
 const TASK_NAME = 'recording-keep-alive';
 const ANDROID_13_API_LEVEL = 33;
 
@@ -61,19 +63,14 @@ async function stopService() {
 }
 
 function createForegroundService() {
-    let lastOperation = Promise.resolve();
-
-    /** Runs operations in call order, so that a slow start cannot outlive a later stop. */
-    function enqueueOperation(operation) {
-        lastOperation = lastOperation.then(operation).catch(() => 'failed');
-        return lastOperation;
-    }
+    // Call order is kept, so that a slow start cannot outlive a later stop.
+    const enqueue = createSerialQueue();
 
     return {
         getPermission,
         requestPermission,
-        start: () => enqueueOperation(startService),
-        stop: () => enqueueOperation(stopService),
+        start: () => enqueue(startService).catch(() => 'failed'),
+        stop: () => enqueue(stopService).catch(() => {}),
     };
 }
 

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+
+import { useServices } from '../context/ServicesContext.jsx';
+import { useObservable } from './useObservable.js';
+
+/** Requests access and scans while mounted. Returns `{ bluetoothStatus, sensors, locationAccess, hasFailed }`. */
+export function useSensorScan() {
+    const { sensors } = useServices();
+
+    useEffect(() => {
+        sensors.requestScanAccess();
+        return sensors.openScan();
+    }, [sensors]);
+
+    return { ...useObservable(sensors.scanResults), bluetoothStatus: useObservable(sensors.bluetooth) };
+}
