@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import SyncStatusScreen from '../../screens/account/SyncStatusScreen.jsx';
+
+export const syncRoutes = [{ name: 'SyncStatus', component: SyncStatusScreen }];

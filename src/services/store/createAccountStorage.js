@@ -1,4 +1,9 @@
 import { getAccountKey } from '../../constants/storageKeys.js';
+import { createReasonError } from '../../utils/createReasonError.js';
+
+function throwWriteError(cause) {
+    throw createReasonError('storage', `A storage write failed: ${cause.message}`, cause);
+}
 
 /** Creates JSON access to one account's keys. A value that cannot be read or validated rejects; it is never "absent". */
 export function createAccountStorage({ storage, userId }) {
@@ -24,16 +29,17 @@ export function createAccountStorage({ storage, userId }) {
             const textsByKey = new Map(keys.length > 0 ? await storage.multiGet(keys.map(toStorageKey)) : []);
             return keys.map((key) => parseValue(key, textsByKey.get(toStorageKey(key)) ?? null, isValid));
         },
-        writeValue: (key, value) => storage.setItem(toStorageKey(key), JSON.stringify(value)),
+        writeValue: (key, value) => storage.setItem(toStorageKey(key), JSON.stringify(value)).catch(throwWriteError),
         /** Not atomic on iOS: a kill can leave any subset of `entries` written. */
         async writeValues(entries) {
             if (entries.length > 0) {
-                await storage.multiSet(entries.map(([key, value]) => [toStorageKey(key), JSON.stringify(value)]));
+                const textEntries = entries.map(([key, value]) => [toStorageKey(key), JSON.stringify(value)]);
+                await storage.multiSet(textEntries).catch(throwWriteError);
             }
         },
         async removeValues(keys) {
             if (keys.length > 0) {
-                await storage.multiRemove(keys.map(toStorageKey));
+                await storage.multiRemove(keys.map(toStorageKey)).catch(throwWriteError);
             }
         },
         /** Costs time in proportion to all keys on the phone, so launch, saves and idle syncs never call it. */

@@ -1,10 +1,11 @@
 import { encodeSamples } from '../../domain/session/sampleCodec.js';
+import { createReasonError } from '../../utils/createReasonError.js';
 import { isLiveRecord, RECORD_TYPES } from './recordTypes.js';
 
 const getSessionReference = (session) => ({ type: 'session', id: session.id, parentId: session.dogId });
 
 function createDeletedError({ type, id }) {
-    return Object.assign(new Error(`Cannot change ${type} ${id}: it has been deleted`), { reason: 'deleted' });
+    return createReasonError('not-found', `Cannot change ${type} ${id}: it has been deleted`);
 }
 
 /** Turns the user's changes into outbox items. The outbox is their only storage until the server confirms them. */

@@ -17,7 +17,15 @@ export function createOutboxActions({ outbox, serverCopy, clock }) {
         await outbox.removeItems((item) => item.sequence < sequence && item.writes.every(isSuperseded));
     }
 
+    /** Removes items and the later items that need a record which they create. */
+    async function discardItems(sequences) {
+        const lostItems = new Set(listItemsLostWith(outbox.getItems(), sequences));
+        await outbox.removeItems((item) => lostItems.has(item));
+    }
+
     return {
+        discardItems,
+
         /** Records that the server accepted the item. After a kill in between, the item is simply sent again. */
         async acknowledgeItem(sequence) {
             for (const write of findItem(sequence)?.writes ?? []) {
@@ -52,14 +60,8 @@ export function createOutboxActions({ outbox, serverCopy, clock }) {
             }
         },
 
-        /** Removes a failed item and the items that need a record which it creates. */
-        async discardFailedItem(sequence) {
-            if (findItem(sequence)?.failureReason) {
-                const lostItems = new Set(
-                    listItemsLostWith(outbox.getItems().filter((item) => item.sequence >= sequence)),
-                );
-                await outbox.removeItems((item) => lostItems.has(item));
-            }
-        },
+        /** Keeps an item that has been retried since the user saw it fail. */
+        discardFailedItems: (sequences) =>
+            discardItems(sequences.filter((sequence) => findItem(sequence)?.failureReason)),
     };
 }

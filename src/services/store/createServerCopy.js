@@ -1,8 +1,9 @@
+import { isDeepEqual } from '../../utils/isDeepEqual.js';
 import { applyWrite } from './applyWrites.js';
 import { isPlainObject } from './createAccountStorage.js';
 import { getChildTypes, isLiveRecord, RECORD_TYPES } from './recordTypes.js';
 import { getMonthKey } from './sessionMonths.js';
-import { getCursorKey, getParentPrefix } from './storeKeys.js';
+import { getCursorKey, getParentPrefix, LAST_SYNC_KEY } from './storeKeys.js';
 
 /** Maintains the phone's copy of what the server has confirmed. No operation here touches the outbox. */
 export function createServerCopy({ accountStorage, collections, sessionTables, onSessionsChanged }) {
@@ -38,9 +39,9 @@ export function createServerCopy({ accountStorage, collections, sessionTables, o
         }
     }
 
-    /** Stores server records and tombstones, then `cursor` if it is given. Live sessions carry base64 `samples`. */
-    async function applyServerRecords(type, parentId, records, cursor) {
-        if (!(await hasLiveParent(type, parentId))) {
+    /** Stores server records and tombstones. Live sessions carry base64 `samples`. */
+    async function applyServerRecords(type, parentId, records) {
+        if (records.length === 0 || !(await hasLiveParent(type, parentId))) {
             return;
         }
         for (const { id, deletedAt } of getChildTypes(type).length > 0 ? records : []) {
@@ -48,26 +49,40 @@ export function createServerCopy({ accountStorage, collections, sessionTables, o
                 await removeChildren(type, id);
             }
         }
-        if (records.length > 0) {
-            await (type === 'session'
-                ? sessionTables.putServerSessions(parentId, records)
-                : collections.putServerRecords(type, parentId, records));
-        }
-        if (cursor) {
-            await accountStorage.writeValue(getCursorKey(type, parentId), cursor);
-        }
+        await (type === 'session'
+            ? sessionTables.putServerSessions(parentId, records)
+            : collections.putServerRecords(type, parentId, records));
     }
+
+    const readCursor = (type, parentId) => accountStorage.readValue(getCursorKey(type, parentId), isPlainObject);
 
     return {
         applyServerRecords,
         readServerRecord,
+        readCursor,
 
         /** Resolves to the live records of a top-level type, without pending writes. */
         async listServerRecords(type) {
             return (await collections.readServerRecords(type, null)).filter(isLiveRecord);
         },
 
-        readCursor: (type, parentId) => accountStorage.readValue(getCursorKey(type, parentId), isPlainObject),
+        readLastSyncedAt: () => accountStorage.readValue(LAST_SYNC_KEY, Number.isFinite),
+        writeLastSyncedAt: (millis) => accountStorage.writeValue(LAST_SYNC_KEY, millis),
+
+        /** Stores a page, then its cursor. Resolves to false, storing nothing, if a purge has made the page obsolete. */
+        async applyServerPage({ type, parentId = null, hideBeforeAt }, { records, previousCursor, cursor }) {
+            const isCurrent =
+                isDeepEqual(await readCursor(type, parentId), previousCursor) &&
+                (type !== 'session' || (await sessionTables.readIndex(parentId)).hideBeforeAt === hideBeforeAt);
+            if (!isCurrent || !(await hasLiveParent(type, parentId))) {
+                return false;
+            }
+            await applyServerRecords(type, parentId, records);
+            if (!isDeepEqual(cursor, previousCursor)) {
+                await accountStorage.writeValue(getCursorKey(type, parentId), cursor);
+            }
+            return true;
+        },
 
         async applyAcknowledgedWrite(write) {
             const record = applyWrite(await readServerRecord(write), write);

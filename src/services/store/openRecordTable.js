@@ -1,7 +1,7 @@
 import { isDeepEqual } from '../../utils/isDeepEqual.js';
 
-// The largest record, apart from a dog's single photo, is about 20 KB, so a chunk stays below Android's 2 MB row limit.
-const SLOTS_PER_CHUNK = 50;
+// The largest record, apart from a dog's single photo, is about 60 KB, so a chunk stays below Android's 2 MB row limit.
+const SLOTS_PER_CHUNK = 25;
 
 const isChunk = (value) => Array.isArray(value) && value.every((slot) => slot === null || typeof slot.id === 'string');
 

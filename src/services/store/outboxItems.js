@@ -47,35 +47,42 @@ export function dependsOnRecord(write, reference) {
     return [getWriteKey(write), ...getRequiredKeys(write)].includes(getWriteKey(reference));
 }
 
-/** Returns `items[0]` and every later item that cannot upload without a record which one of them creates. */
-export function listItemsLostWith([item, ...laterItems]) {
-    const lostItems = [item];
-    const getCreates = ({ writes }) => writes.filter((write) => write.operation === 'create');
-    const lostCreates = getCreates(item).filter((write) => !RECORD_TYPES[write.type].isReplacedWhole);
-    for (const laterItem of laterItems) {
-        if (laterItem.writes.some((write) => lostCreates.some((create) => dependsOnRecord(write, create)))) {
-            lostItems.push(laterItem);
-            lostCreates.push(...getCreates(laterItem));
+/** Returns the items with `sequences`, and every later item that needs a record which one of the returned creates. */
+export function listItemsLostWith(items, sequences) {
+    const lostItems = [];
+    const lostCreates = [];
+    const needsLostRecord = (write) => lostCreates.some((create) => dependsOnRecord(write, create));
+    const isNewRecord = (write) => write.operation === 'create' && !RECORD_TYPES[write.type].isReplacedWhole;
+    for (const item of items) {
+        if (sequences.includes(item.sequence) || item.writes.some(needsLostRecord)) {
+            lostItems.push(item);
+            lostCreates.push(...item.writes.filter(isNewRecord));
         }
     }
     return lostItems;
 }
 
+/** Returns the oldest item that has not failed and does not wait behind a failed one. */
+export function findNextItem(items) {
+    const heldSequences = findHeldSequences(items);
+    return items.find((item) => !item.failureReason && !heldSequences.has(item.sequence));
+}
+
 /**
- * Returns `{ type, parentId, id, operation, ...fields }` for each record that `items` change. A record that they
+ * Returns `{ type, parentId, parentName, id, operation, ...fields }` for each record that `items` change. A record that they
  * create is whole, and an edited one holds only its edited fields.
  */
 export function listUnsentRecords(items) {
     const recordsByKey = new Map();
     for (const write of items.flatMap((item) => item.writes)) {
-        const { type, parentId, id, operation, fields, updatedAt } = write;
+        const { type, parentId, parentName, id, operation, fields, updatedAt } = write;
         const key = getWriteKey(write);
         const unsentRecord = recordsByKey.get(key);
         recordsByKey.set(
             key,
             operation === 'edit'
-                ? { type, parentId, id, operation, ...unsentRecord, ...fields, updatedAt }
-                : { type, parentId, operation, ...applyWrite(undefined, write) },
+                ? { type, parentId, parentName, id, operation, ...unsentRecord, ...fields, updatedAt }
+                : { type, parentId, parentName, operation, ...applyWrite(undefined, write) },
         );
     }
     return [...recordsByKey.values()];

@@ -25,6 +25,15 @@ export function getChildTypes(parentType) {
     return Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].parentType === parentType);
 }
 
+/** Returns `{ type, id }` of the dog or competition whose access rules govern a record, or null. */
+export function getRootReference({ type, id, parentId }) {
+    const { parentType } = RECORD_TYPES[type];
+    if (parentType) {
+        return { type: parentType, id: parentId };
+    }
+    return getChildTypes(type).length > 0 ? { type, id } : null;
+}
+
 export function isLiveRecord(record) {
     return Boolean(record) && !record.deletedAt;
 }

@@ -3,6 +3,7 @@ import { RECORD_TYPES } from './recordTypes.js';
 // Key names, relative to the account's prefix. Everything that belongs to one dog or competition shares a prefix.
 
 export const ERASURE_MARKER_KEY = 'erasing';
+export const LAST_SYNC_KEY = 'lastSyncedAt';
 export const PREFERENCES_KEY = 'preferences';
 export const OUTBOX_INDEX_KEY = 'outbox/index';
 

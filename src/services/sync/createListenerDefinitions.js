@@ -1,0 +1,65 @@
+import { getStartTime } from './downloadCursor.js';
+
+/**
+ * Defines the live listeners, in the form that the subscription pool takes. A listener does not report lost access,
+ * so each signature depends on the local dog, share or competition, and a purge ends the listener.
+ */
+export function createListenerDefinitions({ store, remoteDatabase, dogs, competitions, onDogsChanged, onDeleted }) {
+    const { serverCopy, userId } = store;
+
+    function isOnServer(type, id) {
+        const isCreate = (write) => write.type === type && write.id === id && write.operation === 'create';
+        const { records } = store.getCollection(type).getSnapshot();
+        const { items } = store.outbox.getSnapshot();
+        return records.some((record) => record.id === id) && !items.some((item) => item.writes.some(isCreate));
+    }
+
+    /** Only a pull moves a cursor. Without one, the listener would load the whole collection at once. */
+    async function listenFromCursor(scope, { addListener, onError }) {
+        const cursor = await serverCopy.readCursor(scope.type, scope.parentId);
+        const onRecords = (records) =>
+            serverCopy.applyServerRecords(scope.type, scope.parentId, records).catch(onError);
+        if (cursor) {
+            addListener(() => remoteDatabase.listenToChanges(scope, getStartTime(cursor), onRecords, onError));
+        }
+    }
+
+    return {
+        defineAccountListeners: () => ({
+            getSignature: () => userId,
+            start({ addListener, onError }) {
+                const marker = { type: 'deletedAccount', id: userId };
+                addListener(() => remoteDatabase.listenToRecord(marker, (exists) => exists && onDeleted(), onError));
+                addListener(() => remoteDatabase.listenToScope({ type: 'dog' }, onDogsChanged, onError));
+                addListener(() => remoteDatabase.listenToScope({ type: 'share' }, onDogsChanged, onError));
+            },
+        }),
+
+        defineDogListeners: (dogId) => ({
+            getSignature() {
+                const scope = isOnServer('dog', dogId) && dogs.getSessionScope(dogId);
+                return scope ? `hideBeforeAt=${scope.hideBeforeAt}` : null;
+            },
+            async start(listeners) {
+                await dogs.refreshDog(dogId);
+                await dogs.pullDogContent(dogId);
+                const scope = dogs.getSessionScope(dogId);
+                await (scope && listenFromCursor(scope, listeners));
+            },
+        }),
+
+        defineCompetitionListeners: (id) => ({
+            getSignature: () => (isOnServer('competition', id) ? id : null),
+            async start(listeners) {
+                const { addListener, onError } = listeners;
+                const refresh = () => competitions.refreshCompetition(id).catch(onError);
+                await competitions.pullCompetition(id);
+                for (const type of ['competition', 'competitionLock']) {
+                    addListener(() => remoteDatabase.listenToRecord({ type, id }, refresh, onError));
+                }
+                await listenFromCursor({ type: 'entrant', parentId: id }, listeners);
+                await listenFromCursor({ type: 'run', parentId: id }, listeners);
+            },
+        }),
+    };
+}

@@ -1,0 +1,26 @@
+import { isLockHolder } from '../../../functions/shared/competitionLock.js';
+import { getRootReference } from '../store/recordTypes.js';
+
+/** Retries the items refused for a lost lock once this phone holds it again. Returns the function that stops it. */
+export function monitorRetakenLocks({ store, onError }) {
+    const locks = store.getCollection('competitionLock');
+
+    function isUnlocked({ failureReason, writes }) {
+        const findLock = () => locks.getSnapshot().records.find(({ id }) => id === getRootReference(writes[0]).id);
+        const lock = failureReason === 'locked' && findLock();
+        return Boolean(lock) && isLockHolder(null, lock, store);
+    }
+
+    function retryUnlockedItems() {
+        if (store.outbox.getSnapshot().items.some(isUnlocked)) {
+            store.outbox.retryFailedItems(isUnlocked).catch(onError);
+        }
+    }
+
+    const unsubscribes = [locks.subscribe(retryUnlockedItems), store.outbox.subscribe(retryUnlockedItems)];
+    retryUnlockedItems();
+
+    return function stopMonitoring() {
+        unsubscribes.forEach((unsubscribe) => unsubscribe());
+    };
+}
