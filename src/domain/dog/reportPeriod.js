@@ -5,10 +5,20 @@ import { getWeekStartDate, shiftWeek } from '../progress/weeks.js';
 
 // A period is `{ fromDate, toDate }`, both inclusive calendar dates. A null fromDate has no lower bound.
 
-/** Returns the period of `weekCount` weeks that ends today and starts on a Monday; all time for a null count. */
-export function getRecentPeriod(weekCount, todayMillis) {
+export const REPORT_PRESETS = [
+    { value: 'month', label: '4 weeks', weekCount: 4 },
+    { value: 'quarter', label: '12 weeks', weekCount: 12 },
+    { value: 'all', label: 'All time' },
+    { value: 'custom', label: 'Custom' },
+];
+
+/** Returns the period of `preset`. A count of weeks starts on a Monday; `fromDate` and `toDate` serve 'custom'. */
+export function resolvePeriod({ preset, fromDate, toDate }, todayMillis) {
+    if (preset === 'custom') return { fromDate, toDate };
+
+    const { weekCount } = REPORT_PRESETS.find(({ value }) => value === preset);
     return {
-        fromDate: weekCount === null ? null : shiftWeek(getWeekStartDate(todayMillis), 1 - weekCount),
+        fromDate: weekCount ? shiftWeek(getWeekStartDate(todayMillis), 1 - weekCount) : null,
         toDate: toCalendarDate(todayMillis),
     };
 }

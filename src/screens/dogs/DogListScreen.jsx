@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import DogListItem from '../../components/dogs/DogListItem.jsx';
 import DogSearchInput from '../../components/dogs/DogSearchInput.jsx';
+import InvitationList from '../../components/sharing/InvitationList.jsx';
+import SyncBanner from '../../components/sync/SyncBanner.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import RowCard from '../../components/ui/RowCard.jsx';
@@ -23,6 +25,13 @@ export default function DogListScreen({ navigation }) {
     const [query, setQuery] = useState('');
     const isSearchable = dogs.length >= MIN_SEARCHABLE_DOG_COUNT;
     const addDog = () => navigation.navigate('DogEditor');
+
+    const notices = (
+        <>
+            <SyncBanner />
+            <InvitationList />
+        </>
+    );
 
     const links = (
         <RowCard>
@@ -75,6 +84,8 @@ export default function DogListScreen({ navigation }) {
             <FlatList
                 data={isSearchable ? searchDogs(dogs, query) : dogs}
                 renderItem={({ item }) => <DogListItem dog={item} todayMillis={todayMillis} />}
+                ListHeaderComponent={notices}
+                ListHeaderComponentStyle={styles.notices}
                 ListEmptyComponent={emptyState}
                 ListFooterComponent={links}
                 windowSize={RENDER_WINDOW_VIEWPORT_COUNT}
@@ -88,5 +99,6 @@ export default function DogListScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-    content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+    notices: { gap: SPACING.md },
+    content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -46,6 +46,7 @@ body { width: ${PAGE_WIDTH_PX}px; margin: 0 auto; color: ${text}; overflow-wrap:
     font-variant-numeric: tabular-nums; }
 svg { display: block; }
 svg text { font-size: 10px; fill: ${secondaryText}; }
+svg .emphasized { fill: ${text}; stroke: white; stroke-width: 3px; paint-order: stroke; }
 .page { padding: 36px ${PAGE_MARGIN_PX}px 0; }
 .page + .page { page-break-before: always; }
 .page-header { display: flex; align-items: center; gap: 8px; height: ${PAGE_HEADER_HEIGHT_PX}px;
@@ -69,6 +70,9 @@ h2 small { color: ${secondaryText}; font-size: 11px; font-weight: 400; }
 .figure > * { overflow: hidden; text-overflow: ellipsis; }
 .figure strong { font-size: 19px; line-height: 24px; font-weight: 800; }
 .figure span { color: ${secondaryText}; font-size: 11px; line-height: 15px; }
+.stacked-bar { display: flex; gap: 2px; height: 10px; margin-bottom: 9px; border-radius: 5px; overflow: hidden; }
+.legend { display: flex; gap: 22px; white-space: nowrap; }
+.legend i { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 50%; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th, td { padding: ${CELL_PADDING_PX}px; text-align: left; vertical-align: top; }
 th { height: ${TABLE_HEADER_HEIGHT_PX}px; background: ${surface}; font-size: 11px; line-height: 14px;

@@ -1,0 +1,21 @@
+import { useFormatter } from '../../context/FormatterContext.jsx';
+import { describeWeightChange } from '../../domain/dog/weightEntries.js';
+import ListRow from '../ui/ListRow.jsx';
+import RowCard from '../ui/RowCard.jsx';
+
+const ICON_BY_CHANGE_SIGN = { '-1': 'trending-down', 0: 'remove', 1: 'trending-up' };
+
+export default function WeightRow({ entry, previousEntry, onPress }) {
+    const formatter = useFormatter();
+
+    return (
+        <RowCard>
+            <ListRow
+                icon={previousEntry ? ICON_BY_CHANGE_SIGN[Math.sign(entry.kg - previousEntry.kg)] : 'scale'}
+                title={`${formatter.weight.formatWithUnit(entry.kg, 1, 2)} · ${formatter.formatDate(entry.date)}`}
+                subtitle={previousEntry ? describeWeightChange([previousEntry, entry], formatter) : 'First weight'}
+                onPress={onPress}
+            />
+        </RowCard>
+    );
+}
