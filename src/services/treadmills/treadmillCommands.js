@@ -14,7 +14,7 @@ export function savePairing(store, treadmillId, sensorId) {
 /** Pairs `sensor` (`{ id, name }`, both null to unpair) with an own treadmill, and takes it from any other. */
 export async function assignSensor(store, treadmillId, sensor) {
     const { sensorIdByTreadmillId } = store.preferences.getSnapshot();
-    const treadmills = await store.loadRecords('treadmill', null);
+    const treadmills = await store.loadRecords('treadmill');
     const formerTreadmills = treadmills.filter(
         ({ id }) => id !== treadmillId && sensorIdByTreadmillId[id] === sensor.id,
     );
