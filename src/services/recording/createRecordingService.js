@@ -97,13 +97,12 @@ export function createRecordingService(dependencies) {
         return id;
     }
 
-    async function end(id, status, { staysListed = false } = {}) {
-        const removal = checkpoints.removeCheckpoint(id).catch(reportError);
+    function end(id, status, { staysListed = false } = {}) {
+        checkpoints.removeCheckpoint(id).catch(reportError);
         recordingsById.get(id)?.close(status);
         if (!staysListed && recordingsById.delete(id)) {
             publishIds();
         }
-        await removal;
     }
 
     async function saveAndEnd(id, recording, options) {
@@ -111,7 +110,7 @@ export function createRecordingService(dependencies) {
         recording.setFlags({ hasSaveError: false });
         try {
             const session = await resultSaver.saveResult(recording, options);
-            await end(id, 'finished', options);
+            end(id, 'finished', options);
             return session;
         } catch (error) {
             recording.setFlags({ hasSaveError: true });
@@ -158,6 +157,7 @@ export function createRecordingService(dependencies) {
         subscribe: state.subscribe,
         getSnapshot: state.getSnapshot,
         whenRestored: restore(),
+        hasLiveRecording: () => listSnapshots().some(({ status }) => status !== 'finished'),
         retryRestore: restore,
         retryKeepAlive: backgroundGuard.retry,
         startSession: start,
@@ -178,7 +178,7 @@ export function createRecordingService(dependencies) {
         finish: save,
         finishAll,
         /** Removes a recording without saving it, or a session that was saved at the limit from the list. */
-        discard: (id) => end(id, 'discarded'),
+        discard: async (id) => end(id, 'discarded'),
 
         subscribeToEvents(listener) {
             eventListeners.add(listener);

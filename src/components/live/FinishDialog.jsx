@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useFormatter } from '../../context/FormatterContext.jsx';
+import { useServices } from '../../context/ServicesContext.jsx';
+import { MIN_SESSION_SEC } from '../../domain/session/recordingLimits.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useRecordableDogs } from '../../hooks/useRecordableDogs.js';
+import { useRecording } from '../../hooks/useRecording.js';
+import { useSessionExit } from '../../hooks/useSessionExit.js';
+import { formatCount } from '../../utils/formatCount.js';
+import { formatClock } from '../../utils/formatDuration.js';
+import DogPicker from '../dogs/DogPicker.jsx';
+import Dialog from '../ui/Dialog.jsx';
+import SwitchRow from '../ui/SwitchRow.jsx';
+
+const SAVE_ERROR_MESSAGE = 'The session couldn’t be saved, and is still here. Free up some space and try again.';
+
+/** Confirms Finish, shown while mounted. It first asks for another dog if the session's own is no longer available. */
+export default function FinishDialog({ recordingId, onClose }) {
+    const service = useServices().recording;
+    const recording = useRecording(recordingId);
+    const dogs = useRecordableDogs();
+    const { distance } = useFormatter();
+    const { finishSession, discardSession } = useSessionExit();
+    const [{ activeSec, finalStandstillSec }] = useState(() => service.previewFinish(recordingId));
+    const [dropsStandstill, setDropsStandstill] = useState(true);
+    const savedSec = activeSec - (dropsStandstill ? finalStandstillSec : 0);
+
+    const [save, isSaving] = useAction(
+        (dog) => finishSession(recordingId, { keepsFinalStandstill: !dropsStandstill, dog }).finally(onClose),
+        () => SAVE_ERROR_MESSAGE,
+    );
+
+    function discard() {
+        onClose();
+        discardSession(recordingId);
+    }
+
+    if (!dogs.some(({ id }) => id === recording.dog.id)) {
+        return <DogPicker title="Save this session to" dogs={dogs} onSelect={save} onClose={onClose} />;
+    }
+
+    const question =
+        savedSec < MIN_SESSION_SEC
+            ? {
+                  icon: 'timer-outline',
+                  tone: 'warning',
+                  title: 'Save this short session?',
+                  message: `It lasted only ${formatCount(savedSec, 'second')}.`,
+                  confirmLabel: 'Save',
+                  cancelLabel: 'Discard',
+                  onCancel: discard,
+              }
+            : {
+                  icon: 'flag',
+                  title: 'Finish this session?',
+                  message: `${formatClock(savedSec)} and ${distance.formatWithUnit(recording.distanceM)} will be saved to ${recording.name}’s history.`,
+                  confirmLabel: 'Finish',
+                  onCancel: onClose,
+              };
+    return (
+        <Dialog {...question} isBusy={isSaving} onConfirm={() => save()} onDismiss={onClose}>
+            {finalStandstillSec > 0 && (
+                <SwitchRow
+                    title="Leave out the final standstill"
+                    subtitle={`No movement was measured in the last ${formatClock(finalStandstillSec)}.`}
+                    value={dropsStandstill}
+                    onChange={setDropsStandstill}
+                />
+            )}
+        </Dialog>
+    );
+}
