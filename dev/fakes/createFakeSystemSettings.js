@@ -1,9 +1,10 @@
 export function createFakeSystemSettings() {
-    let openCount = 0;
+    const openedPages = [];
     return {
-        async open() {
-            openCount += 1;
+        async open(page = 'app') {
+            openedPages.push(page);
         },
-        getOpenCount: () => openCount,
+        openedPages,
+        getOpenCount: () => openedPages.length,
     };
 }

@@ -1,62 +1,29 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, createUserWithEmailAndPassword, initializeAuth } from 'firebase/auth';
-import {
-    connectFirestoreEmulator,
-    initializeFirestore,
-    memoryEagerGarbageCollector,
-    memoryLocalCache,
-    terminate,
-} from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { deleteApp } from 'firebase/app';
+import { createUserWithEmailAndPassword } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
-import { EMULATOR_FIREBASE_CONFIG, PROJECT_ID } from '../../dev/emulatorProject.js';
+import {
+    connectEmulators,
+    EMULATOR_FIREBASE_CONFIG,
+    parseHost,
+    PROJECT_ID,
+    TEST_PASSWORD,
+} from '../../dev/emulatorProject.js';
+import { getEmulatorHosts } from '../../dev/stack/emulatorHosts.js';
+import { createFirebase } from '../../src/adapters/firebase.js';
 
-export { PROJECT_ID };
-export const TEST_PASSWORD = 'treadmill2026';
+export { getEmulatorHosts, parseHost, PROJECT_ID, TEST_PASSWORD };
 
 const openClients = new Set();
-
-/** Returns each emulator's `host:port`, from its environment variable or else from firebase.json. */
-export function getEmulatorHosts() {
-    const { emulators } = JSON.parse(readFileSync('firebase.json', 'utf8'));
-    const getDefaultHost = (name) => `${emulators[name].host}:${emulators[name].port}`;
-    return {
-        auth: process.env.FIREBASE_AUTH_EMULATOR_HOST ?? getDefaultHost('auth'),
-        firestore: process.env.FIRESTORE_EMULATOR_HOST ?? getDefaultHost('firestore'),
-        functions: process.env.FUNCTIONS_EMULATOR_HOST ?? getDefaultHost('functions'),
-    };
-}
-
-/** Splits `host:port` into `{ host, port }`. */
-export function parseHost(hostAndPort) {
-    const { hostname, port } = new URL(`http://${hostAndPort}`);
-    return { host: hostname, port: Number(port) };
-}
 
 /**
  * Creates a signed-out Firebase client with its own app instance, in the shape of the `firebase` adapter.
  * `hosts` overrides individual emulator addresses, for example with a proxy's.
  */
-export function createEmulatorClient({ projectId = PROJECT_ID, hosts = {} } = {}) {
-    const resolvedHosts = { ...getEmulatorHosts(), ...hosts };
-    const app = initializeApp({ ...EMULATOR_FIREBASE_CONFIG, projectId }, randomUUID());
-
-    const auth = initializeAuth(app);
-    connectAuthEmulator(auth, `http://${resolvedHosts.auth}`, { disableWarnings: true });
-
-    const firestore = initializeFirestore(app, {
-        localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
-    });
-    const firestoreAddress = parseHost(resolvedHosts.firestore);
-    connectFirestoreEmulator(firestore, firestoreAddress.host, firestoreAddress.port);
-
-    const functions = getFunctions(app);
-    const functionsAddress = parseHost(resolvedHosts.functions);
-    connectFunctionsEmulator(functions, functionsAddress.host, functionsAddress.port);
-
-    const client = { app, auth, firestore, functions };
+export function createEmulatorClient({ projectId = PROJECT_ID, hosts = {}, persistence, appName = randomUUID() } = {}) {
+    const client = createFirebase({ firebaseConfig: { ...EMULATOR_FIREBASE_CONFIG, projectId }, persistence, appName });
+    connectEmulators(client, { ...getEmulatorHosts(), ...hosts });
     openClients.add(client);
     return client;
 }
