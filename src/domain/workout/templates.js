@@ -1,0 +1,43 @@
+const KILOMETRES_PER_HOUR = 1 / 3.6;
+
+const createStep = (gait, minutes) => ({ gait, durationSec: minutes * 60, distanceM: null });
+const createBlock = (repeatCount, ...steps) => ({ repeatCount, steps });
+const createWalkBlock = (minutes) => createBlock(1, createStep('walk', minutes));
+
+/** Each template starts with a warm-up walk and ends with a cool-down walk. */
+export const WORKOUT_TEMPLATES = [
+    {
+        id: 'first-session',
+        name: 'First session',
+        blocks: [
+            createWalkBlock(1),
+            createBlock(2, createStep('rest', 0.5), createStep('walk', 1)),
+            createWalkBlock(1),
+        ],
+        speedCeilingMs: 8 * KILOMETRES_PER_HOUR,
+    },
+    {
+        id: 'easy-conditioning',
+        name: 'Easy conditioning',
+        blocks: [createWalkBlock(4), createBlock(2, createStep('trot', 5), createStep('walk', 1)), createWalkBlock(4)],
+        speedCeilingMs: null,
+    },
+    {
+        id: 'intervals',
+        name: 'Intervals',
+        blocks: [
+            createBlock(1, createStep('walk', 3), createStep('trot', 2)),
+            createBlock(4, createStep('run', 0.5), createStep('trot', 1.5)),
+            createWalkBlock(4),
+        ],
+        speedCeilingMs: null,
+    },
+    {
+        id: 'rehab-walk',
+        name: 'Rehab walk',
+        blocks: [createWalkBlock(2), createBlock(2, createStep('rest', 1), createStep('walk', 2)), createWalkBlock(2)],
+        speedCeilingMs: 5 * KILOMETRES_PER_HOUR,
+    },
+];
+
+export const BLANK_WORKOUT = { name: '', blocks: [createWalkBlock(3)], speedCeilingMs: null };
