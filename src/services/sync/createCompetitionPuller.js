@@ -10,6 +10,8 @@ export function createCompetitionPuller({ store, remoteDatabase, pullScope }) {
     const enqueue = createSerialQueue();
 
     async function fetchAndStoreCompetition(id) {
+        // Read first: a competition that uploads during the request is missing from the answer, yet not deleted.
+        const wasStored = Boolean(await serverCopy.readServerRecord({ type: 'competition', id }));
         const competition = await remoteDatabase.fetchRecord({ type: 'competition', id });
         const lock = isLiveRecord(competition)
             ? await remoteDatabase.fetchRecord({ type: 'competitionLock', id })
@@ -17,7 +19,7 @@ export function createCompetitionPuller({ store, remoteDatabase, pullScope }) {
         if (competition) {
             await serverCopy.applyServerRecords('competitionLock', null, lock ? [lock] : []);
             await serverCopy.applyServerRecords('competition', null, [competition]);
-        } else {
+        } else if (wasStored) {
             await serverCopy.purgeRecord('competition', id);
         }
         return { type: 'competition', root: competition, lock };

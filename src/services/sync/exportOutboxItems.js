@@ -1,5 +1,6 @@
 import { decodeSamples } from '../../domain/session/sampleCodec.js';
 import { toCalendarDate } from '../../utils/calendarDate.js';
+import { createFileName } from '../export/fileName.js';
 import { listUnsentRecords } from '../store/outboxItems.js';
 
 const FORMAT_NOTES =
@@ -13,6 +14,11 @@ function decodeRecordSamples(record) {
 /** Shares the records that `items` hold as one JSON file. It needs neither a connection nor access to their dog. */
 export function exportOutboxItems({ items, files, clock }) {
     const content = { formatNotes: FORMAT_NOTES, records: listUnsentRecords(items).map(decodeRecordSamples) };
-    const fileName = `Trotwell unsent changes ${toCalendarDate(clock.now())}.json`;
+    const fileName = createFileName({
+        title: 'unsent',
+        kind: 'changes',
+        date: toCalendarDate(clock.now()),
+        extension: 'json',
+    });
     return files.shareText(fileName, JSON.stringify(content), 'application/json');
 }
