@@ -12,3 +12,8 @@ export function getLockState(competition, lock, device) {
         lostAt: isHolder ? null : (lock?.lockHistory[getHolderKey(device.userId, device.deviceId)] ?? null),
     };
 }
+
+/** True for a run that ended on this device after `lostAt`. The server refuses it until the device holds the lock again. */
+export function isRunWithheld(run, lostAt) {
+    return lostAt !== null && run.syncState !== 'synced' && run.at + run.activeSec * 1000 >= lostAt;
+}

@@ -93,6 +93,9 @@ export function parseEntrantList(text, existingCount = 0) {
             errors.push(`Line ${line.number} ${problem}.`);
         }
     }
+    if (entryLines.length === 0) {
+        errors.push('Paste or type at least one name.');
+    }
     if (existingCount + entries.length > LIMITS.entrantCount) {
         errors.unshift(describeOverflow(entries.length, existingCount));
     }

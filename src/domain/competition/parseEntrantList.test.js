@@ -86,3 +86,7 @@ test('counts existing entrants towards the limit of 500', () => {
         'A competition holds 500 dogs. This list has 2 and 499 are already entered.',
     ]);
 });
+
+test.each(['', ' \n', 'Name,Class'])('asks for a name when the text is %j', (text) => {
+    expect(parseEntrantList(text).errors).toEqual(['Paste or type at least one name.']);
+});

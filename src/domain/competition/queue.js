@@ -2,7 +2,7 @@ import { groupRunsByEntrant } from './runs.js';
 
 // The functions named plan* return the entrant writes for an action, as a list of `{ id, ...changedFields }`.
 
-export function sortByQueuePos(entrants) {
+function sortByQueuePos(entrants) {
     return [...entrants].sort(
         (first, second) => first.queuePos - second.queuePos || first.entryNumber - second.entryNumber,
     );
@@ -22,6 +22,12 @@ export function getQueue({ entrants, runs }) {
     return sortByQueuePos(
         entrants.filter((entrant) => !entrant.isWithdrawn && countRuns(entrant.id) < entrant.plannedRunCount),
     );
+}
+
+/** Returns the entrants that have run or are withdrawn, in running order. */
+export function listUnqueuedEntrants({ entrants, queue }) {
+    const queuedEntrants = new Set(queue);
+    return sortByQueuePos(entrants.filter((entrant) => !queuedEntrants.has(entrant)));
 }
 
 function getEdgeQueuePos(entrants, edge) {
@@ -49,12 +55,12 @@ export function planNextRound({ entrants, runs }) {
         .map((entrant) => ({ id: entrant.id, plannedRunCount: countRuns(entrant.id) + 1 }));
 }
 
-/** Moves `queue[fromIndex]` to `toIndex`. It takes one write, unless no float is left between the new neighbours. */
-export function planMove(queue, fromIndex, toIndex) {
-    if (fromIndex === toIndex) {
+/** Moves an entrant of `queue` to `toIndex`. It takes one write, unless no float is left between its new neighbours. */
+export function planMove(queue, entrantId, toIndex) {
+    const movedEntrant = queue.find((entrant) => entrant.id === entrantId);
+    if (!movedEntrant || !queue[toIndex] || queue[toIndex] === movedEntrant) {
         return [];
     }
-    const movedEntrant = queue[fromIndex];
     const otherEntrants = queue.filter((entrant) => entrant !== movedEntrant);
     const lowerPos = otherEntrants[toIndex - 1]?.queuePos ?? otherEntrants[0].queuePos - 2;
     const upperPos = otherEntrants[toIndex]?.queuePos ?? lowerPos + 2;

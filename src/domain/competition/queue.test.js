@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildEntrants, buildRuns } from '../../../tests/support/competitionRecords.js';
 import { getQueue, planEnqueue, planMove, planNextRound } from './queue.js';
 
@@ -89,13 +89,13 @@ test.each([
     [2, 0],
     [0, 1],
 ])('moves index %i to index %i with one write', (fromIndex, toIndex) => {
-    expect(planMove(entrants, fromIndex, toIndex)).toHaveLength(1);
+    expect(planMove(entrants, entrants[fromIndex].id, toIndex)).toHaveLength(1);
 });
 
 test('renumbers the queue when the new neighbours have the same queuePos', () => {
     const queue = buildEntrants(names, { Bruno: { queuePos: 1 } });
 
-    expect(listQueueIds(applyWrites(queue, planMove(queue, 2, 1)))).toEqual(['juno', 'pip', 'bruno']);
+    expect(listQueueIds(applyWrites(queue, planMove(queue, 'pip', 1)))).toEqual(['juno', 'pip', 'bruno']);
 });
 
 test('matches a plain array after any sequence of moves', () => {
@@ -105,7 +105,10 @@ test('matches a plain array after any sequence of moves', () => {
             let queue = entrants;
             const expectedIds = entrants.map((entrant) => entrant.id);
             for (const [fromIndex, toIndex] of moves) {
-                queue = getQueue({ entrants: applyWrites(queue, planMove(queue, fromIndex, toIndex)), runs: [] });
+                queue = getQueue({
+                    entrants: applyWrites(queue, planMove(queue, queue[fromIndex].id, toIndex)),
+                    runs: [],
+                });
                 expectedIds.splice(toIndex, 0, ...expectedIds.splice(fromIndex, 1));
             }
             expect(listQueueIds(queue)).toEqual(expectedIds);

@@ -1,6 +1,8 @@
 import { getClassKey } from './entrants.js';
 import { groupRunsByEntrant, isValidRun } from './runs.js';
 
+export const PODIUM_SIZE = 3;
+
 /** Returns the stored SI value that ranks `run`: metres for 'distance', metres per second for 'topSpeed'. */
 export function getRunValue(run, metric) {
     return metric === 'topSpeed' ? run.topMs : run.distanceM;
@@ -46,7 +48,15 @@ export function rankEntrants({ entrants, runs, metric, className = null }) {
     return { ranked, unranked };
 }
 
-/** Returns the standing of `entrantId` in a result of `rankEntrants`, or null when the entrant is not ranked. */
-export function findStanding(ranking, entrantId) {
-    return ranking.ranked.find((standing) => standing.entrant.id === entrantId) ?? null;
+export function rankClass({ competition, entrants, runs }, className) {
+    return rankEntrants({ entrants, runs, metric: competition.metric, className });
+}
+
+/** Returns the entrant's overall standing with its `classRank`. `rank` and `classRank` are absent where it has none. */
+export function getStanding(event, entrantId) {
+    const findInRanking = ({ ranked, unranked }) =>
+        [...ranked, ...unranked].find(({ entrant }) => entrant.id === entrantId);
+    const standing = findInRanking(event.ranking);
+    const className = standing?.entrant.className;
+    return className ? { ...standing, classRank: findInRanking(rankClass(event, className)).rank } : standing;
 }

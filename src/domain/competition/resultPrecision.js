@@ -1,4 +1,4 @@
-const DEFAULT_DECIMAL_COUNT = 1;
+export const DEFAULT_DECIMAL_COUNT = 1;
 // Results are stored in whole millimetres, and three decimals separate those in every display unit.
 const MAXIMUM_DECIMAL_COUNT = 3;
 
@@ -19,9 +19,9 @@ function separatePair(higher, lower) {
 
 /**
  * Chooses the decimals for `values` (in display units), so that different results never look equal or out of order.
- * Returns a Map from each value to `{ roundedValue, decimalCount }`.
+ * Returns a Map from each value to its decimal count.
  */
-export function getResultPrecisions(values) {
+export function getDecimalCounts(values) {
     const results = [...new Set(values)]
         .sort((first, second) => second - first)
         .map((value) => ({ value, decimalCount: DEFAULT_DECIMAL_COUNT }));
@@ -31,10 +31,5 @@ export function getResultPrecisions(values) {
     while (index < results.length) {
         index = separatePair(results[index - 1], results[index]) ? Math.max(1, index - 1) : index + 1;
     }
-    return new Map(
-        results.map((result) => [
-            result.value,
-            { roundedValue: roundResult(result), decimalCount: result.decimalCount },
-        ]),
-    );
+    return new Map(results.map((result) => [result.value, result.decimalCount]));
 }

@@ -1,9 +1,9 @@
-import fc from 'fast-check';
-import { getResultPrecisions } from './resultPrecision.js';
+import * as fc from 'fast-check';
+import { getDecimalCounts } from './resultPrecision.js';
 
 function formatValues(values) {
-    const precisions = getResultPrecisions(values);
-    return values.map((value) => precisions.get(value).roundedValue.toFixed(precisions.get(value).decimalCount));
+    const decimalCounts = getDecimalCounts(values);
+    return values.map((value) => value.toFixed(decimalCounts.get(value)));
 }
 
 test('uses one decimal when results differ at one decimal', () => {

@@ -22,3 +22,8 @@ export function groupRunsByEntrant(runs) {
 export function findLatestRun(runs) {
     return runs.reduce((latestRun, run) => (latestRun && latestRun.at >= run.at ? latestRun : run), null);
 }
+
+/** True for a recording's snapshot when the run is over but stays unsaved until the organizer acts. */
+export function needsDecision({ status, hasSaveError }) {
+    return status === 'interrupted' || status === 'sensorLost' || hasSaveError;
+}

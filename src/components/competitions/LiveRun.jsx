@@ -1,0 +1,56 @@
+import { useDialog } from '../../context/DialogContext.jsx';
+import { useServices } from '../../context/ServicesContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { formatClock } from '../../utils/formatDuration.js';
+import RecordingNotices from '../live/RecordingNotices.jsx';
+import Button from '../ui/Button.jsx';
+import LiveRunBadge from './LiveRunBadge.jsx';
+import LiveRunFigures from './LiveRunFigures.jsx';
+import RunDial from './RunDial.jsx';
+import RunFrame from './RunFrame.jsx';
+import UpNextCard from './UpNextCard.jsx';
+
+/** A run from the Start tap until its result is saved. `run` is the recording's snapshot. */
+export default function LiveRun({ event, run }) {
+    const { recording } = useServices();
+    const { confirm } = useDialog();
+    const { competition, queue, runs } = event;
+    const remainingSec = Math.max(0, Math.ceil(run.durationLimitSec - run.elapsedSec));
+
+    const [cancelRun] = useAction(async () => {
+        const isConfirmed =
+            run.elapsedSec === 0 ||
+            (await confirm({
+                icon: 'close-circle-outline',
+                tone: 'danger',
+                title: 'Cancel this run?',
+                message: `Nothing is saved, and ${run.name} stays in the queue.`,
+                confirmLabel: 'Cancel run',
+                cancelLabel: 'Keep going',
+            }));
+        if (isConfirmed) {
+            await recording.discard(run.id);
+        }
+    });
+
+    return (
+        <RunFrame
+            event={event}
+            runNumber={runs.filter(({ id }) => id !== run.id).length + 1}
+            footer={<Button label="Cancel this run" icon="close" variant="secondary" onPress={cancelRun} />}
+        >
+            <RunDial
+                name={run.name}
+                value={formatClock(remainingSec)}
+                caption="left"
+                progress={run.elapsedSec / run.durationLimitSec}
+                tone="warning"
+            >
+                <LiveRunFigures run={run} metric={competition.metric} />
+                <LiveRunBadge run={run} event={event} />
+            </RunDial>
+            <RecordingNotices recording={run} />
+            <UpNextCard competitionId={competition.id} queue={queue.filter(({ id }) => id !== run.context.entrantId)} />
+        </RunFrame>
+    );
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme.js';
+import { useFormatter } from '../../context/FormatterContext.jsx';
+import { METRIC_LABELS } from '../../domain/competition/competitionText.js';
+import Figure from '../ui/Figure.jsx';
+
+/** The figure that ranks the run, beside the current speed. */
+export default function LiveRunFigures({ run, metric }) {
+    const { speed, shortDistance } = useFormatter();
+    const [quantity, siValue] = metric === 'topSpeed' ? [speed, run.topMs] : [shortDistance, run.distanceM];
+    const figureProps = { size: 'large', align: 'center', style: styles.figure };
+
+    return (
+        <View style={styles.figures}>
+            <Figure
+                value={quantity.format(siValue)}
+                unit={quantity.symbol}
+                label={METRIC_LABELS[metric]}
+                {...figureProps}
+            />
+            <Figure value={speed.format(run.speedMs, 2)} unit={speed.symbol} label="Speed" {...figureProps} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    figures: { alignSelf: 'stretch', flexDirection: 'row', gap: SPACING.sm },
+    figure: { flex: 1 },
+});
