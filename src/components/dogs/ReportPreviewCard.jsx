@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
-import { sumSessions } from '../../domain/dog/summarizeReport.js';
-import { formatDuration, MISSING_VALUE } from '../../utils/formatDuration.js';
+import { formatTotalTime, sumSessions } from '../../domain/dog/summarizeReport.js';
 import AppText from '../ui/AppText.jsx';
 import Card from '../ui/Card.jsx';
 import Divider from '../ui/Divider.jsx';
@@ -43,7 +42,7 @@ export default function ReportPreviewCard({ dog, period, sessions }) {
                     <View style={styles.figures}>
                         <Figure value={formatNumber(totals?.sessionCount)} label="Sessions" />
                         <Figure value={distance.format(totals?.distanceM, 1)} unit={distance.symbol} label="Distance" />
-                        <Figure value={totals ? formatDuration(totals.activeSec) : MISSING_VALUE} label="Time" />
+                        <Figure value={formatTotalTime(totals?.activeSec, { formatNumber })} label="Time" />
                     </View>
                     <Divider />
                     <View style={styles.contents}>

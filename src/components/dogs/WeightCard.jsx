@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasPermission } from '../../../functions/shared/roles.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { formatWeightWithUnit } from '../../domain/dog/formatWeight.js';
 import { describeWeightChange, listDailyWeights } from '../../domain/dog/weightEntries.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import AppText from '../ui/AppText.jsx';
@@ -37,9 +38,7 @@ export default function WeightCard({ dog, hasActions = true }) {
                         Weight
                     </AppText>
                     {hasWeights && (
-                        <AppText color="secondaryText">
-                            {formatter.weight.formatWithUnit(weights.at(-1).kg, 1, 2)}
-                        </AppText>
+                        <AppText color="secondaryText">{formatWeightWithUnit(weights.at(-1).kg, formatter)}</AppText>
                     )}
                 </View>
                 {canAdd && (

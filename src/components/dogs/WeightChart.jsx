@@ -2,6 +2,7 @@ import { G } from 'react-native-svg';
 import { VictoryArea, VictoryScatter } from 'victory-native';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
+import { formatWeightWithUnit } from '../../domain/dog/formatWeight.js';
 import { describeWeightChange, getWeightTicks } from '../../domain/dog/weightEntries.js';
 import { parseCalendarDate } from '../../utils/calendarDate.js';
 import Chart from '../charts/Chart.jsx';
@@ -66,7 +67,7 @@ export default function WeightChart({ weights }) {
     const marginMillis = Math.max(1, spanMillis * DOMAIN_MARGIN_RATIO * (hasYear ? 2 : 1));
     const yTicks = getWeightTicks(points.map((point) => point.y));
 
-    const describePoint = ({ x, kg }) => ({ value: weight.formatWithUnit(kg, 1, 2), label: formatDate(x) });
+    const describePoint = ({ x, kg }) => ({ value: formatWeightWithUnit(kg, formatter), label: formatDate(x) });
     const latest = describePoint(points.at(-1));
     const summary = [`Weight chart. ${latest.value} on ${latest.label}`, describeWeightChange(weights, formatter)];
 

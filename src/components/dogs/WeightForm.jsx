@@ -6,6 +6,7 @@ import { useAdapters } from '../../context/AdaptersContext.jsx';
 import { useDialog } from '../../context/DialogContext.jsx';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
+import { formatWeightWithUnit } from '../../domain/dog/formatWeight.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useEditorForm } from '../../hooks/useEditorForm.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -88,7 +89,7 @@ export default function WeightForm({ dog, entry, latestEntry, initialDate }) {
                 <RowCard>
                     <ListRow
                         icon="time"
-                        title={formatter.weight.formatWithUnit(latestEntry.kg, 1, 2)}
+                        title={formatWeightWithUnit(latestEntry.kg, formatter)}
                         subtitle={`Latest weight, ${formatter.formatDate(latestEntry.date)}`}
                     />
                 </RowCard>

@@ -1,4 +1,5 @@
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { formatWeightWithUnit } from '../../domain/dog/formatWeight.js';
 import { describeWeightChange } from '../../domain/dog/weightEntries.js';
 import ListRow from '../ui/ListRow.jsx';
 import RowCard from '../ui/RowCard.jsx';
@@ -12,7 +13,7 @@ export default function WeightRow({ entry, previousEntry, onPress }) {
         <RowCard>
             <ListRow
                 icon={previousEntry ? ICON_BY_CHANGE_SIGN[Math.sign(entry.kg - previousEntry.kg)] : 'scale'}
-                title={`${formatter.weight.formatWithUnit(entry.kg, 1, 2)} · ${formatter.formatDate(entry.date)}`}
+                title={`${formatWeightWithUnit(entry.kg, formatter)} · ${formatter.formatDate(entry.date)}`}
                 subtitle={previousEntry ? describeWeightChange([previousEntry, entry], formatter) : 'First weight'}
                 onPress={onPress}
             />

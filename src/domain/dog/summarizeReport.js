@@ -1,4 +1,5 @@
 import { parseCalendarDate, toCalendarDate } from '../../utils/calendarDate.js';
+import { formatDuration } from '../../utils/formatDuration.js';
 import { findPersonalBests } from '../progress/personalBests.js';
 import { PROGRESS_WEEK_COUNT } from '../progress/summarizeProgress.js';
 import { listWeeklyTotals, sumDistanceByWeek } from '../progress/weeklyTotals.js';
@@ -6,9 +7,17 @@ import { getWeekStartDate, listWeekDates, shiftWeek } from '../progress/weeks.js
 import { estimateEnergyKcal } from '../session/estimateEnergy.js';
 import { listDailyWeights } from './weightEntries.js';
 
+const SECONDS_PER_HOUR = 3600;
+const MIN_DECIMAL_HOURS = 10;
 const SUMMED_FIELDS = ['distanceM', 'activeSec', 'walkSec', 'trotSec', 'runSec'];
 
 const getWeekOfDate = (date) => getWeekStartDate(parseCalendarDate(date));
+
+/** '1 h 5 min', or '159.9 h' for a total whose hours and minutes would not fit a tile. */
+export function formatTotalTime(activeSec, { formatNumber }) {
+    const hours = activeSec / SECONDS_PER_HOUR;
+    return hours >= MIN_DECIMAL_HOURS ? `${formatNumber(hours, 1)} h` : formatDuration(activeSec);
+}
 
 export function sumSessions(sessions) {
     const totals = Object.fromEntries(

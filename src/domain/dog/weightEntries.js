@@ -1,8 +1,8 @@
 import { getAxisTicks } from '../../utils/getAxisTicks.js';
+import { formatWeightWithUnit } from './formatWeight.js';
 
 const MIN_AXIS_SPAN_RATIO = 0.1;
 const AXIS_INTERVAL_COUNT = 3;
-const MIN_VISIBLE_CHANGE = 0.005;
 
 /** Returns the entries oldest first. Of two on one date, the one saved last comes last. */
 export function sortWeightEntries(weightEntries) {
@@ -25,11 +25,12 @@ export function getWeightTicks(values) {
 }
 
 /** Compares the last of `weights` with the first: "Down 2.0 kg since 1 Sep 2026". Null for fewer than two. */
-export function describeWeightChange(weights, { weight, formatDate }) {
+export function describeWeightChange(weights, formatter) {
     if (weights.length < 2) return null;
 
     const changeKg = weights.at(-1).kg - weights[0].kg;
-    const sinceText = `since ${formatDate(weights[0].date)}`;
-    if (Math.abs(weight.fromSi(changeKg)) < MIN_VISIBLE_CHANGE) return `No change ${sinceText}`;
-    return `${changeKg > 0 ? 'Up' : 'Down'} ${weight.formatWithUnit(Math.abs(changeKg), 1, 2)} ${sinceText}`;
+    const sinceText = `since ${formatter.formatDate(weights[0].date)}`;
+    const changeText = formatWeightWithUnit(Math.abs(changeKg), formatter);
+    if (changeText === formatWeightWithUnit(0, formatter)) return `No change ${sinceText}`;
+    return `${changeKg > 0 ? 'Up' : 'Down'} ${changeText} ${sinceText}`;
 }

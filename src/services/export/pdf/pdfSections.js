@@ -62,6 +62,12 @@ export function createTextSection({ heading, text, isSecondary = false }) {
     return createSection({ heading, rows });
 }
 
+/** Returns a panel with one line of `text`, in place of a chart or table that has no data. */
+export function createNoticeSection({ heading, text }) {
+    const html = `<p class="notice secondary">${escapeHtml(text)}</p>`;
+    return createSection({ heading, rows: [{ html, heightPx: FIGURE_HEIGHT_PX }] });
+}
+
 function renderFigure({ value, label, detail }) {
     const detailHtml = detail ? `<span>${escapeHtml(detail)}</span>` : '';
     return `<div class="figure"><strong>${escapeHtml(value)}</strong><span>${escapeHtml(label)}</span>${detailHtml}</div>`;

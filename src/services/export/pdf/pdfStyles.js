@@ -26,7 +26,7 @@ export const PDF_COLORS = {
     chart: colors.chart,
     chartMuted: withOpacity(colors.chart, 0.45),
     chartArea: tones.primary.tint,
-    goal: tones.warning.text,
+    goal: colors.accent,
     walk: tones.walk.color,
     trot: tones.trot.color,
     run: tones.run.color,
@@ -64,11 +64,13 @@ h2 small { color: ${secondaryText}; font-size: 11px; font-weight: 400; }
 .portrait { flex: none; width: ${PORTRAIT_SIZE_PX}px; height: ${PORTRAIT_SIZE_PX}px; border-radius: 50%;
     background: ${brand}; color: white; font-size: 32px; font-weight: 800; line-height: ${PORTRAIT_SIZE_PX}px;
     text-align: center; }
+.notice { display: flex; align-items: center; justify-content: center; height: ${FIGURE_HEIGHT_PX}px;
+    border-radius: 10px; background: ${surface}; }
 .figures { display: flex; gap: 8px; }
 .figure { flex: 1; min-width: 0; height: ${FIGURE_HEIGHT_PX}px; padding: 8px 12px; border-radius: 10px;
     display: flex; flex-direction: column; justify-content: center; background: ${surface}; white-space: nowrap; }
 .figure > * { overflow: hidden; text-overflow: ellipsis; }
-.figure strong { font-size: 19px; line-height: 24px; font-weight: 800; }
+.figure strong { font-size: 18px; line-height: 24px; font-weight: 800; }
 .figure span { color: ${secondaryText}; font-size: 11px; line-height: 15px; }
 .stacked-bar { display: flex; gap: 2px; height: 10px; margin-bottom: 9px; border-radius: 5px; overflow: hidden; }
 .legend { display: flex; gap: 22px; white-space: nowrap; }

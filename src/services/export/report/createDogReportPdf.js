@@ -4,7 +4,7 @@ import { describeDog, FITNESS_LABELS } from '../../../domain/dog/describeDog.js'
 import { summarizeReport } from '../../../domain/dog/summarizeReport.js';
 import { toJpegUri } from '../../dogs/dogPhoto.js';
 import { createFileName } from '../fileName.js';
-import { createTextSection, createTitleSection } from '../pdf/pdfSections.js';
+import { createNoticeSection, createTextSection, createTitleSection } from '../pdf/pdfSections.js';
 import { renderPdfDocument } from '../pdf/renderPdfDocument.js';
 import { createSessionTableSection } from './sessionTableSection.js';
 import { createBestsSection, createGaitSection, createTotalsSection } from './summarySections.js';
@@ -38,7 +38,7 @@ function describeMethod(dog, { speed }) {
 
 function createTrainingSections(report, formatter) {
     if (report.sessions.length === 0) {
-        return [createTextSection({ heading: 'Training', text: 'No sessions in this period.', isSecondary: true })];
+        return [createNoticeSection({ heading: 'Training', text: 'No sessions were recorded in this period.' })];
     }
     return [
         createTotalsSection(report, formatter),

@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+import { formatWeightWithUnit } from '../../../domain/dog/formatWeight.js';
+import { formatTotalTime } from '../../../domain/dog/summarizeReport.js';
 import { formatClock, formatDuration, MISSING_VALUE } from '../../../utils/formatDuration.js';
 import { createFigureSection, createSection } from '../pdf/pdfSections.js';
 import { PDF_COLORS } from '../pdf/pdfStyles.js';
@@ -12,14 +14,15 @@ const GAIT_PARTS = [
     { label: 'Standing', field: 'stillSec', color: PDF_COLORS.still },
 ];
 
-export function createTotalsSection({ totals, latestWeight }, { distance, speed, weight, formatNumber }) {
+export function createTotalsSection({ totals, latestWeight }, formatter) {
+    const { distance, speed, formatNumber } = formatter;
     return createFigureSection({
         figures: [
             { value: formatNumber(totals.sessionCount), label: totals.sessionCount === 1 ? 'Session' : 'Sessions' },
             { value: distance.formatWithUnit(totals.distanceM, 1), label: 'Distance' },
-            { value: formatDuration(totals.activeSec), label: 'Time' },
+            { value: formatTotalTime(totals.activeSec, formatter), label: 'Time' },
             { value: speed.formatWithUnit(totals.avgMs), label: 'Average speed' },
-            { value: weight.formatWithUnit(latestWeight?.kg, 1, 2), label: 'Latest weight' },
+            { value: formatWeightWithUnit(latestWeight?.kg, formatter), label: 'Latest weight' },
         ],
     });
 }

@@ -49,7 +49,7 @@ export function createWeeklyChartSection(weeks, formatter) {
             const start = Number.isFinite(weeks[index - 1]?.goalM) ? `V${y}` : `M${startX} ${y}`;
             return `${start}H${startX + slotWidthPx}`;
         });
-        return `<path d="${segments.join('')}" fill="none" stroke="${PDF_COLORS.goal}" stroke-dasharray="5 4"/>`;
+        return `<path d="${segments.join('')}" fill="none" stroke="${PDF_COLORS.goal}" stroke-width="2" stroke-dasharray="5 4"/>`;
     }
 
     function renderValueLabel({ distanceM }, index, { getY }) {

@@ -1,6 +1,7 @@
+import { formatWeight, formatWeightWithUnit } from '../../../domain/dog/formatWeight.js';
 import { describeWeightChange, getWeightTicks } from '../../../domain/dog/weightEntries.js';
 import { parseCalendarDate } from '../../../utils/calendarDate.js';
-import { createTextSection } from '../pdf/pdfSections.js';
+import { createNoticeSection } from '../pdf/pdfSections.js';
 import { PDF_COLORS } from '../pdf/pdfStyles.js';
 import { createChartSection, PLOT, renderLabel } from './chartFrame.js';
 
@@ -30,16 +31,16 @@ function selectLabelledPoints(points) {
     return labelledPoints;
 }
 
-function describeMissingWeights(latestWeight, { weight, formatDate }) {
+function describeMissingWeights(latestWeight, formatter) {
     if (!latestWeight) return 'No weight was recorded.';
-    const latest = `${weight.formatWithUnit(latestWeight.kg, 1, 2)} on ${formatDate(latestWeight.date)}`;
+    const latest = `${formatWeightWithUnit(latestWeight.kg, formatter)} on ${formatter.formatDate(latestWeight.date)}`;
     return `No weight was recorded in this period. The last one before it was ${latest}.`;
 }
 
 export function createWeightChartSection({ weights, latestWeight }, formatter) {
     if (weights.length === 0) {
         const text = describeMissingWeights(latestWeight, formatter);
-        return createTextSection({ heading: HEADING, text, isSecondary: true });
+        return createNoticeSection({ heading: HEADING, text });
     }
 
     const { weight } = formatter;
@@ -58,7 +59,7 @@ export function createWeightChartSection({ weights, latestWeight }, formatter) {
                 ({ x, y }) => `<circle cx="${x}" cy="${y}" r="3" fill="white" stroke="${chart}" stroke-width="2"/>`,
             ),
             ...labelledPoints.flatMap(({ x, y, kg, date }) => [
-                renderLabel(weight.format(kg, 1, 2), { x, y: y - 8, isEmphasized: true }),
+                renderLabel(formatWeight(kg, formatter), { x, y: y - 8, isEmphasized: true }),
                 renderLabel(formatter.formatDate(date), { x, y: labelY }),
             ]),
         ].join('');
