@@ -34,7 +34,7 @@ function getPersistenceArguments(dataDirectory) {
  * Starts the emulators and sets their host variables for this process and its children.
  * An emulator that `ports` omits gets a free port. With `dataDirectory`, data survives a restart.
  */
-export async function startEmulators({ addCleanup, smtpPort, host = LOOPBACK_HOST, ports, dataDirectory, onOutput }) {
+export async function startEmulators({ addCleanup, smtpPort, host = LOOPBACK_HOST, ports, dataDirectory, onLine }) {
     checkEmulatorPrerequisites();
     const freePorts = await findFreePorts([...EMULATOR_NAMES, ...SUPPORT_SERVICE_NAMES, 'firestoreWebsocket']);
     const resolvedPorts = { ...freePorts, ...ports };
@@ -57,7 +57,7 @@ export async function startEmulators({ addCleanup, smtpPort, host = LOOPBACK_HOS
         // The default of 10 s to load the functions is too short while Metro or Jest uses every core.
         env: { TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
         readyPattern: /All emulators ready/,
-        onOutput,
+        onLine,
     });
     addCleanup(emulators.stop);
     await emulators.ready;

@@ -3,16 +3,20 @@ import { startProcess } from './startProcess.js';
 
 export const METRO_PORT = 8081;
 export const EXPO_CLI_PATH = 'node_modules/expo/bin/cli';
-export const OFFLINE_EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Nothing here needs Expo's servers or an Expo account.
+export const OFFLINE_EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const getPreviewUrl = () => process.env.PREVIEW_URL ?? `http://localhost:${METRO_PORT}`;
 
 /** Requests the web bundle once, so that no page load has to wait for a cold build. */
-async function buildWebBundle(previewUrl) {
+export async function buildWebBundle() {
+    const previewUrl = getPreviewUrl();
     const html = await (await fetch(previewUrl)).text();
     const [, bundlePath] = html.match(/<script src="([^"]+)"/);
     const response = await fetch(new URL(bundlePath, previewUrl));
     const body = await response.text();
     if (!response.ok) {
-        throw new Error(`The web bundle failed with HTTP ${response.status}: ${body.slice(0, 2000)}`);
+        throw new Error(`The web bundle failed with HTTP ${response.status}: ${JSON.parse(body).message}`);
     }
 }
 
@@ -22,12 +26,12 @@ export async function startPreview({ addCleanup }) {
     const metro = startProcess({
         command: process.execPath,
         args: [EXPO_CLI_PATH, 'start', 'dev', '--dev-client', '--port', String(port)],
-        env: { ...OFFLINE_EXPO_ENV, CI: '1' },
+        env: { ...OFFLINE_EXPO_ENV, CI: '1', EXPO_UNSTABLE_HEADLESS: '1' },
         readyPattern: /Waiting on http/,
     });
     addCleanup(metro.stop);
     await metro.ready;
 
     process.env.PREVIEW_URL = `http://localhost:${port}`;
-    await buildWebBundle(process.env.PREVIEW_URL);
+    await buildWebBundle();
 }

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
 const START_TIMEOUT_MILLIS = 240_000;
@@ -10,7 +11,7 @@ const RETAINED_OUTPUT_LENGTH = 8000;
  * Starts a server process and returns `{ ready, exited, stop }`. `ready` resolves when the output matches
  * `readyPattern`, and rejects with the last output if the process exits or times out first.
  */
-export function startProcess({ command, args, env, readyPattern, onOutput }) {
+export function startProcess({ command, args, env, readyPattern, onLine }) {
     // In its own process group, the child gets one SIGINT from stop() and no second one from the terminal.
     const child = spawn(command, args, {
         env: { ...process.env, ...env },
@@ -26,10 +27,11 @@ export function startProcess({ command, args, env, readyPattern, onOutput }) {
         exited.then(([exitCode]) => rejectWithOutput(`exited with code ${exitCode}`), reject);
 
         for (const stream of [child.stdout, child.stderr]) {
-            stream.setEncoding('utf8').on('data', (text) => {
-                recentOutput = (recentOutput + stripVTControlCharacters(text)).slice(-RETAINED_OUTPUT_LENGTH);
-                onOutput?.(text);
-                if (readyPattern.test(recentOutput)) {
+            createInterface({ input: stream }).on('line', (styledLine) => {
+                const line = stripVTControlCharacters(styledLine);
+                recentOutput = `${recentOutput}${line}\n`.slice(-RETAINED_OUTPUT_LENGTH);
+                onLine?.(line);
+                if (readyPattern.test(line)) {
                     resolve();
                 }
             });

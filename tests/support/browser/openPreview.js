@@ -1,6 +1,7 @@
 import { chromium } from 'playwright-core';
 
 import { findChromium } from '../../../dev/stack/prerequisites.js';
+import { getPreviewUrl } from '../../../dev/stack/startPreview.js';
 import { getEmulatorHosts } from '../emulators.js';
 import { scaleText } from './scaleText.js';
 
@@ -37,7 +38,7 @@ function collectConsoleProblems(page) {
     return consoleProblems;
 }
 
-/** Opens the preview at PREVIEW_URL like a newly installed app on a phone. Returns `{ page, consoleProblems }`. */
+/** Opens the preview like a newly installed app on a phone. Returns `{ page, consoleProblems }`. */
 export async function openPreview(browser, { width = 390, height = 844, textScale = 1, locale = 'en-IE' } = {}) {
     const context = await browser.newContext({ viewport: { width, height }, deviceScaleFactor: 2, locale });
     context.setDefaultTimeout(ACTION_TIMEOUT_MILLIS);
@@ -60,7 +61,7 @@ export async function openPreview(browser, { width = 390, height = 844, textScal
     const devToolsSession = await context.newCDPSession(page);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
-    await page.goto(process.env.PREVIEW_URL);
+    await page.goto(getPreviewUrl());
     if (!(await page.evaluate(() => Boolean(globalThis.trotwellDev)))) {
         throw new Error(`The preview did not start:\n${consoleProblems.join('\n') || 'Metro returned no bundle.'}`);
     }
