@@ -36,13 +36,29 @@ export function createAuthService({ firebaseAuth, devicePreferences, clock, cras
         state.setSnapshot({ status, user });
     }
 
-    function applyFirebaseUser(firebaseUser) {
-        if (firebaseUser) {
-            const { uid, email, emailVerified } = firebaseUser;
-            setState('signedIn', { id: uid, email, isEmailVerified: emailVerified });
-        } else {
+    /** The rules read verification from the token, which stays unverified for up to an hour unless it is renewed. */
+    async function checkEmailVerified(firebaseUser) {
+        const { user } = state.getSnapshot();
+        const isKnownVerified = user?.id === firebaseUser.uid && user.isEmailVerified;
+        if (!firebaseUser.emailVerified || isKnownVerified) {
+            return firebaseUser.emailVerified;
+        }
+        const { claims } = await firebaseUser.getIdTokenResult();
+        if (!claims.email_verified) {
+            await firebaseUser.getIdToken(true);
+        }
+        return true;
+    }
+
+    async function applyFirebaseUser(firebaseUser) {
+        if (!firebaseUser) {
             const { user } = state.getSnapshot();
             setState(user ? 'expired' : 'signedOut', user);
+            return;
+        }
+        const isEmailVerified = await checkEmailVerified(firebaseUser).catch(() => false);
+        if (firebaseUser === firebaseAuth.currentUser) {
+            setState('signedIn', { id: firebaseUser.uid, email: firebaseUser.email, isEmailVerified });
         }
     }
 
@@ -82,12 +98,10 @@ export function createAuthService({ firebaseAuth, devicePreferences, clock, cras
         }
     }
 
-    /** Reads `isEmailVerified` from the server. The rules read it from the token, so that is renewed first. */
+    /** Resolves the user as the server has it now. */
     async function refreshUser() {
-        const firebaseUser = getFirebaseUser();
-        await runRequest(firebaseUser.getIdToken(true));
-        await runRequest(firebaseUser.reload());
-        applyFirebaseUser(firebaseAuth.currentUser);
+        await runRequest(getFirebaseUser().reload());
+        await applyFirebaseUser(firebaseAuth.currentUser);
         return state.getSnapshot().user;
     }
 

@@ -1,0 +1,40 @@
+import { getEmulatorHosts, PROJECT_ID } from './emulators.js';
+
+async function sendAdminRequest(url, { method = 'GET', body } = {}) {
+    const response = await fetch(url, {
+        method,
+        headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+        body: body && JSON.stringify(body),
+    });
+    if (!response.ok) {
+        throw new Error(`${method} ${url} returned HTTP ${response.status}`);
+    }
+    return response.json();
+}
+
+function callAuthApi(operation, body) {
+    const url = `http://${getEmulatorHosts().auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/${operation}`;
+    return sendAdminRequest(url, { method: 'POST', body });
+}
+
+/** Replaces `config/app`. Every client of `projectId` follows it, so give such a test a project of its own. */
+export function setAppConfig(projectId, { minimumAppVersion = '1.0.0', uploadsEnabled = true }) {
+    const url = `http://${getEmulatorHosts().firestore}/v1/projects/${projectId}/databases/(default)/documents/config/app`;
+    const fields = {
+        minimumAppVersion: { stringValue: minimumAppVersion },
+        uploadsEnabled: { booleanValue: uploadsEnabled },
+    };
+    return sendAdminRequest(url, { method: 'PATCH', body: { fields } });
+}
+
+/** Returns the links that the Auth emulator would have mailed to `email`, as `{ requestType, oobLink }`. */
+export async function listAuthMails(email) {
+    const url = `http://${getEmulatorHosts().auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
+    const { oobCodes } = await sendAdminRequest(url);
+    return oobCodes.filter((code) => code.email === email);
+}
+
+export async function hasAuthUser(userId) {
+    const { users = [] } = await callAuthApi('accounts:lookup', { localId: [userId] });
+    return users.length > 0;
+}
