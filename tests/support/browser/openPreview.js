@@ -15,6 +15,8 @@ const IGNORED_CONSOLE_PATTERNS = [
     /@firebase\/firestore/,
     /props\.pointerEvents is deprecated/,
     /Reduced motion setting is enabled/,
+    // victory-native passes this prop to SVG elements.
+    /React does not recognize the .* accessibilityHint/s,
 ];
 
 export function launchBrowser() {
