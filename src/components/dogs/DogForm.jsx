@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { FITNESS_LEVELS } from '../../../functions/shared/schemas/dog.js';
 import { hasPermission } from '../../../functions/shared/roles.js';
 import { useAdapters } from '../../context/AdaptersContext.jsx';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
-import { FITNESS_LABELS } from '../../domain/dog/describeDog.js';
 import { useEditorForm } from '../../hooks/useEditorForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { createDogFormSchema, getDogFormValues, saveDogForm } from '../../services/dogs/dogForm.js';
 import { toCalendarDate } from '../../utils/calendarDate.js';
-import ChoiceField from '../form/ChoiceField.jsx';
 import DateField from '../form/DateField.jsx';
 import NumberField from '../form/NumberField.jsx';
 import TextField from '../form/TextField.jsx';
@@ -18,10 +15,9 @@ import Card from '../ui/Card.jsx';
 import Screen from '../ui/Screen.jsx';
 import SectionHeader from '../ui/SectionHeader.jsx';
 import DeleteDogButton from './DeleteDogButton.jsx';
+import FitnessField from './FitnessField.jsx';
 import GaitZoneFields from './GaitZoneFields.jsx';
 import PhotoField from './PhotoField.jsx';
-
-const FITNESS_OPTIONS = FITNESS_LEVELS.map((value) => ({ value, label: FITNESS_LABELS[value] }));
 
 /** Edits `dog`, or creates one when it is null. */
 export default function DogForm({ dog, photoJpeg }) {
@@ -76,7 +72,7 @@ export default function DogForm({ dog, photoJpeg }) {
                     maximumDate={toCalendarDate(todayMillis)}
                     isOptional
                 />
-                <ChoiceField control={control} name="fitness" label="Fitness" options={FITNESS_OPTIONS} isOptional />
+                <FitnessField control={control} />
             </Card>
             <Card>
                 <SectionHeader title="Training" />

@@ -9,7 +9,8 @@ import WeekDistance from '../progress/WeekDistance.jsx';
 import AppText from '../ui/AppText.jsx';
 import Card from '../ui/Card.jsx';
 import Icon from '../ui/Icon.jsx';
-import ProgressTrack from '../workouts/ProgressTrack.jsx';
+import ProgressTrack from '../ui/ProgressTrack.jsx';
+import AvatarRow from './AvatarRow.jsx';
 import DogAvatar from './DogAvatar.jsx';
 import RoleBadge from './RoleBadge.jsx';
 
@@ -25,8 +26,7 @@ export default function DogListItem({ dog, todayMillis }) {
             style={styles.card}
         >
             <View style={styles.identity}>
-                <DogAvatar dog={dog} size={56} />
-                <View style={styles.text}>
+                <AvatarRow avatar={<DogAvatar dog={dog} size={56} />} style={styles.text}>
                     <View style={styles.nameRow}>
                         <AppText variant="title" numberOfLines={2} style={styles.name}>
                             {dog.name}
@@ -38,11 +38,11 @@ export default function DogListItem({ dog, todayMillis }) {
                             {description}
                         </AppText>
                     )}
-                </View>
+                </AvatarRow>
                 <Icon name="chevron-forward" size={18} color="secondaryText" />
             </View>
             <View style={styles.week}>
-                <AppText variant="caption">This week</AppText>
+                <AppText variant="caption">{week.isGoalMet ? 'This week · goal met' : 'This week'}</AppText>
                 <WeekDistance week={week} isLoaded={status === 'ready'} />
             </View>
             {week.goalM !== null && (
@@ -54,8 +54,8 @@ export default function DogListItem({ dog, todayMillis }) {
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.xs + 2 },
-    identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    text: { flex: 1, gap: 2 },
+    identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    text: { flex: 1 },
     nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
     name: { flexShrink: 1 },
     week: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },

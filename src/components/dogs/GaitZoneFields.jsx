@@ -49,7 +49,6 @@ function ZoneSuggestion({ control, setValue }) {
         setValue('trotMaxMs', trotMax, { shouldDirty: true, shouldValidate: true });
     }
 
-    const { symbol } = formatter.speed;
     return (
         <Banner
             icon={isApplied ? 'checkmark-circle' : 'bulb'}
@@ -57,7 +56,7 @@ function ZoneSuggestion({ control, setValue }) {
             message={
                 isApplied
                     ? 'These speeds are an estimate from the height. Adjust them as you watch your dog.'
-                    : `A dog this tall starts to trot at about ${walkMax} ${symbol}, and to run at about ${trotMax} ${symbol}.`
+                    : `Estimate for this height: trots from ${walkMax} and runs from ${trotMax} ${formatter.speed.symbol}.`
             }
             actionLabel={!isApplied && 'Use these speeds'}
             onAction={applySuggestion}
@@ -70,7 +69,7 @@ export default function GaitZoneFields({ control, setValue }) {
 
     return (
         <Card>
-            <SectionHeader title="Gait zones" subtitle="Gait is estimated from speed. Changes apply to new sessions." />
+            <SectionHeader title="Gait zones" subtitle="Changes apply to new sessions" />
             <ZoneScale />
             <ButtonRow>
                 <NumberField control={control} name="walkMaxMs" label="Trots from" suffix={speed.symbol} />

@@ -6,6 +6,7 @@ import { FITNESS_LABELS } from '../../domain/dog/describeDog.js';
 import { saveDogPhoto } from '../../services/dogs/dogPhoto.js';
 import AppText from '../ui/AppText.jsx';
 import Badge from '../ui/Badge.jsx';
+import AvatarRow from './AvatarRow.jsx';
 import DogAvatar from './DogAvatar.jsx';
 import PhotoButton from './PhotoButton.jsx';
 import RoleBadge from './RoleBadge.jsx';
@@ -13,44 +14,31 @@ import RoleBadge from './RoleBadge.jsx';
 const AVATAR_SIZE = 88;
 const MAX_DISPLAY_NAME_LENGTH = 24;
 
+const describeFitness = (fitness) => FITNESS_LABELS[fitness] + (fitness === 'athlete' ? '' : ' fitness');
+
 export default function ProfileHeader({ dog, description }) {
     const { store } = useServices();
     const avatar = <DogAvatar dog={dog} size={AVATAR_SIZE} />;
+    const editableAvatar = (
+        <PhotoButton hasPhoto={Boolean(dog.photoPath)} onChange={(jpeg) => saveDogPhoto(store, dog.id, jpeg)}>
+            {avatar}
+        </PhotoButton>
+    );
 
     return (
-        <View style={styles.header}>
-            {hasPermission(dog.role, 'edit') ? (
-                <PhotoButton hasPhoto={dog.photoPath !== null} onChange={(jpeg) => saveDogPhoto(store, dog.id, jpeg)}>
-                    {avatar}
-                </PhotoButton>
-            ) : (
-                avatar
-            )}
-            <View style={styles.text}>
-                <AppText variant={dog.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'} role="heading">
-                    {dog.name}
-                </AppText>
-                {description !== '' && <AppText variant="secondary">{description}</AppText>}
-                <View style={styles.badges}>
-                    <RoleBadge role={dog.role} />
-                    {dog.fitness && (
-                        <Badge
-                            label={
-                                dog.fitness === 'athlete'
-                                    ? FITNESS_LABELS.athlete
-                                    : `${FITNESS_LABELS[dog.fitness]} fitness`
-                            }
-                            tone="success"
-                        />
-                    )}
-                </View>
+        <AvatarRow avatar={hasPermission(dog.role, 'edit') ? editableAvatar : avatar}>
+            <AppText variant={dog.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'} role="heading">
+                {dog.name}
+            </AppText>
+            {description !== '' && <AppText variant="secondary">{description}</AppText>}
+            <View style={styles.badges}>
+                <RoleBadge role={dog.role} />
+                {dog.fitness && <Badge label={describeFitness(dog.fitness)} tone="success" />}
             </View>
-        </View>
+        </AvatarRow>
     );
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    text: { flex: 1, gap: 2 },
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2, marginTop: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import Card from '../ui/Card.jsx';
 import Divider from '../ui/Divider.jsx';
 import Figure from '../ui/Figure.jsx';
 import Icon from '../ui/Icon.jsx';
+import AvatarRow from './AvatarRow.jsx';
 import DogAvatar from './DogAvatar.jsx';
 
 const CONTENTS = [
@@ -26,13 +27,10 @@ export default function ReportPreviewCard({ dog, period, sessions }) {
 
     return (
         <Card isFeature style={styles.card}>
-            <View style={styles.row}>
-                <DogAvatar dog={dog} size={48} />
-                <View style={styles.text}>
-                    <AppText variant="title">Training report</AppText>
-                    <AppText variant="secondary">{periodText}</AppText>
-                </View>
-            </View>
+            <AvatarRow avatar={<DogAvatar dog={dog} size={48} />}>
+                <AppText variant="title">Training report</AppText>
+                <AppText variant="secondary">{periodText}</AppText>
+            </AvatarRow>
             {totals?.sessionCount === 0 ? (
                 <AppText variant="secondary">
                     No sessions in this period. Choose a longer one, or export just the profile and weights.

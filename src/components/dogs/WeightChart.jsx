@@ -80,7 +80,12 @@ export default function WeightChart({ weights }) {
             summary={summary.filter(Boolean).join('. ')}
             overlay={<ChartReadout points={points} describePoint={describePoint} />}
         >
-            <ChartAxis isVertical hasGrid ticks={yTicks} formatTick={(tick) => formatNumber(tick, 0, 2)} />
+            <ChartAxis
+                isVertical
+                hasGrid
+                ticks={yTicks}
+                formatTick={(tick) => formatNumber(tick, yTicks.every(Number.isInteger) ? 0 : 1, 2)}
+            />
             <ChartAxis
                 ticks={selectDateTicks(points, spanMillis)}
                 formatTick={hasYear ? formatDate : formatShortDate}

@@ -55,7 +55,7 @@ export default function DogListScreen({ navigation }) {
             <EmptyState
                 icon="paw-outline"
                 title="Add your first dog"
-                message="Runs, goals and weight all live on the dog’s profile."
+                message="A name is all it takes to start."
                 actionLabel="Add a dog"
                 actionIcon="add"
                 onAction={addDog}
@@ -98,7 +98,7 @@ export default function DogListScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+    search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
     notices: { gap: SPACING.md },
     content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -11,6 +11,7 @@ import WeightCard from '../../components/dogs/WeightCard.jsx';
 import ShareImageButton from '../../components/export/ShareImageButton.jsx';
 import ThisWeekCard from '../../components/progress/ThisWeekCard.jsx';
 import RecentSessionsCard from '../../components/sessions/RecentSessionsCard.jsx';
+import SyncBanner from '../../components/sync/SyncBanner.jsx';
 import BrandMark from '../../components/ui/BrandMark.jsx';
 import Button from '../../components/ui/Button.jsx';
 import ButtonRow from '../../components/ui/ButtonRow.jsx';
@@ -56,6 +57,7 @@ function DogProfile({ dog }) {
         >
             <ProfileHeader dog={dog} description={description} />
             <ProfileActions dog={dog} />
+            <SyncBanner />
             <ShareScopeBanner dog={dog} />
             <ThisWeekCard dog={dog} />
             <RecentSessionsCard dog={dog} />

@@ -5,6 +5,7 @@ import ReportPeriodFields from '../../components/dogs/ReportPeriodFields.jsx';
 import ReportPreviewCard from '../../components/dogs/ReportPreviewCard.jsx';
 import ShareScopeBanner from '../../components/dogs/ShareScopeBanner.jsx';
 import PdfButtons from '../../components/export/PdfButtons.jsx';
+import SyncBanner from '../../components/sync/SyncBanner.jsx';
 import ErrorState from '../../components/ui/ErrorState.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import RowCard from '../../components/ui/RowCard.jsx';
@@ -60,24 +61,24 @@ function DogReport({ dog }) {
             subtitle={dog.name}
             footer={<PdfButtons createPdf={() => exportDogReport(exportOptions)} isDisabled={status === 'error'} />}
         >
+            <SyncBanner />
             <ShareScopeBanner dog={dog} />
             <ReportPeriodFields control={control} todayDate={todayDate} />
             {status === 'error' ? (
                 <ErrorState onRetry={retry} />
             ) : (
-                <>
-                    <ReportPreviewCard dog={dog} period={period} sessions={sessions} />
-                    <RowCard>
-                        <ListRow
-                            icon="grid"
-                            tone="success"
-                            title="Share as a spreadsheet"
-                            subtitle="A CSV file with one row per session"
-                            isDisabled={sessions?.length === 0}
-                            onPress={shareCsv}
-                        />
-                    </RowCard>
-                </>
+                <ReportPreviewCard dog={dog} period={period} sessions={sessions} />
+            )}
+            {sessions?.length > 0 && (
+                <RowCard>
+                    <ListRow
+                        icon="grid"
+                        tone="success"
+                        title="Share as a spreadsheet"
+                        subtitle="A CSV file with one row per session"
+                        onPress={shareCsv}
+                    />
+                </RowCard>
             )}
         </Screen>
     );
