@@ -14,7 +14,7 @@ export default function ChartAxis({ ticks, formatTick, isVertical = false, hasGr
         axis: HIDDEN,
         ticks: { ...HIDDEN, size: 0 },
         grid: hasGrid ? { stroke: colors.border, strokeWidth: 1 } : HIDDEN,
-        tickLabels: { fill: colors.secondaryText, fontFamily: FONTS.medium, fontSize: 11, padding: 7 },
+        tickLabels: { fill: colors.secondaryText, fontFamily: FONTS.medium, fontSize: 11, padding: 8 },
     };
 
     return (
@@ -22,6 +22,8 @@ export default function ChartAxis({ ticks, formatTick, isVertical = false, hasGr
             {...victoryProps}
             dependentAxis={isVertical}
             crossAxis={false}
+            offsetX={isVertical ? victoryProps.padding.left : undefined}
+            offsetY={isVertical ? undefined : victoryProps.padding.bottom}
             tickValues={ticks}
             tickFormat={(tick) => formatTick(tick)}
             style={style}

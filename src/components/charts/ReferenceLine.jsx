@@ -1,23 +1,18 @@
-import { G, Polyline, Text } from 'react-native-svg';
+import { G, Polyline, Rect, Text } from 'react-native-svg';
 
 import { FONTS } from '../../constants/theme.js';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { useChartPlot } from './ChartPlotContext.jsx';
 
-const LABEL_OFFSET = 6;
+const LABEL_OFFSET = 4;
+const LABEL_HEIGHT = 16;
+const TEXT_BASELINE = 11.5;
+const CHARACTER_WIDTH = 5.8;
 
-/** A dashed line through `points` (`{ x, y }`), labelled above its first point, or its last with `isLabelAtEnd`. */
-export default function ReferenceLine({ points, label, tone, isLabelAtEnd = false }) {
-    const { colors, tones } = useTheme();
+/** A dashed line through `points` (`{ x, y }`). `label`, if given, goes above its first point. */
+export default function ReferenceLine({ points, label, tone }) {
+    const { tones } = useTheme();
     const { scaleX, scaleY } = useChartPlot();
-    const anchor = isLabelAtEnd ? points.at(-1) : points[0];
-    const labelProps = {
-        x: scaleX(anchor.x) + (isLabelAtEnd ? -LABEL_OFFSET : LABEL_OFFSET),
-        y: scaleY(anchor.y) - LABEL_OFFSET,
-        textAnchor: isLabelAtEnd ? 'end' : 'start',
-        fontFamily: FONTS.semiBold,
-        fontSize: 11,
-    };
 
     return (
         <G>
@@ -28,11 +23,30 @@ export default function ReferenceLine({ points, label, tone, isLabelAtEnd = fals
                 strokeWidth={1.5}
                 strokeDasharray={[5, 4]}
             />
-            {/* The outline keeps the label legible where it crosses the data. */}
-            <Text {...labelProps} fill={colors.card} stroke={colors.card} strokeWidth={4} strokeLinejoin="round">
-                {label}
-            </Text>
-            <Text {...labelProps} fill={tones[tone].text}>
+            {label && <LineLabel x={scaleX(points[0].x)} lineY={scaleY(points[0].y)} label={label} tone={tone} />}
+        </G>
+    );
+}
+
+/** An opaque pill keeps the text legible where the data crosses it. */
+function LineLabel({ x, lineY, label, tone }) {
+    const { colors, tones } = useTheme();
+    // SVG text cannot be measured before it is drawn, so the width is estimated from the character count.
+    const width = label.length * CHARACTER_WIDTH + LABEL_HEIGHT / 2;
+    const left = x + LABEL_OFFSET;
+    const top = lineY - LABEL_OFFSET - LABEL_HEIGHT;
+
+    return (
+        <G>
+            <Rect x={left} y={top} width={width} height={LABEL_HEIGHT} rx={LABEL_HEIGHT / 2} fill={colors.card} />
+            <Text
+                x={left + width / 2}
+                y={top + TEXT_BASELINE}
+                textAnchor="middle"
+                fill={tones[tone].text}
+                fontFamily={FONTS.semiBold}
+                fontSize={10}
+            >
                 {label}
             </Text>
         </G>

@@ -15,7 +15,7 @@ import ReferenceLine from './ReferenceLine.jsx';
 import ZoneBands from './ZoneBands.jsx';
 
 const HEADROOM_FACTOR = 1.15;
-const PADDING = { left: 24, right: 30 };
+const PADDING = { left: 24, right: 33 };
 const COMPACT_PADDING = { ...PADDING, top: 6, bottom: 6 };
 const GAIT_LABELS = { walk: 'Walking', trot: 'Trotting', run: 'Running' };
 

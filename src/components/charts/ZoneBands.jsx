@@ -31,7 +31,7 @@ export default function ZoneBands({ walkMax, trotMax }) {
             />
             {height >= LABEL_FONT_SIZE && (
                 <Text
-                    x={right + 5}
+                    x={right + 8}
                     y={y + height / 2 + LABEL_FONT_SIZE / 3}
                     fill={tones[gait].text}
                     fontFamily={FONTS.semiBold}

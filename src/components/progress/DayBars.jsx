@@ -12,7 +12,7 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_TEXT_SCALE = 1.2;
 
 /** A week's distance per day, from `listDailyTotals`, with today highlighted. */
-export default function DayBars({ days }) {
+export default function DayBars({ days, isLoaded }) {
     const styles = useThemedStyles(createStyles);
     const { distance, formatWeekday } = useFormatter();
     const todayDate = toCalendarDate(useToday());
@@ -28,6 +28,16 @@ export default function DayBars({ days }) {
             aria-label={`Distance by day: ${dayTexts.join(', ') || 'none yet this week'}`}
             style={styles.row}
         >
+            {isLoaded && dayTexts.length === 0 && (
+                <AppText
+                    variant="secondary"
+                    align="center"
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={styles.notice}
+                >
+                    No runs yet this week
+                </AppText>
+            )}
             {days.map(({ date, distanceM }) => {
                 const isToday = date === todayDate;
                 const hasDistance = distanceM > 0;
@@ -57,6 +67,7 @@ export default function DayBars({ days }) {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         row: { minHeight: MAX_BAR_HEIGHT + 42, flexDirection: 'row', marginHorizontal: -SPACING.xs },
+        notice: { position: 'absolute', top: SPACING.xxl, left: 0, right: 0 },
         day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
         bar: { width: '62%', maxWidth: 30, marginBottom: SPACING.xs, borderRadius: 8, backgroundColor: colors.track },
         past: { backgroundColor: withOpacity(colors.chart, 0.55) },

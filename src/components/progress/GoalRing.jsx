@@ -29,7 +29,7 @@ export default function GoalRing({ distanceM, goalM }) {
             label={`${percent}% of the weekly goal`}
             tone={isMet ? 'success' : 'primary'}
         >
-            <AppText maxFontSizeMultiplier={1} style={styles.percent}>
+            <AppText maxFontSizeMultiplier={1} style={[styles.percent, isMet && styles.threeDigits]}>
                 {percent}%
             </AppText>
             <AppText variant="caption" maxFontSizeMultiplier={1.2}>
@@ -41,4 +41,5 @@ export default function GoalRing({ distanceM, goalM }) {
 
 const styles = StyleSheet.create({
     percent: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 28, fontVariant: ['tabular-nums'] },
+    threeDigits: { fontSize: 21 },
 });

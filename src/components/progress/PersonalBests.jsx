@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { getWeekStartDate } from '../../domain/progress/weeks.js';
 import { useOpenSession } from '../../hooks/useOpenSession.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatClock, MISSING_VALUE } from '../../utils/formatDuration.js';
@@ -12,6 +13,16 @@ import Card from '../ui/Card.jsx';
 import Figure from '../ui/Figure.jsx';
 import IconTile from '../ui/IconTile.jsx';
 import { BEST_LABELS } from './bestLabels.js';
+
+function describeDay(best, todayMillis, formatRelativeDay) {
+    if (best === null) {
+        return 'Not yet';
+    }
+    if (best.weekStartDate === getWeekStartDate(todayMillis)) {
+        return 'This week';
+    }
+    return formatRelativeDay(best.session?.startedAt ?? best.weekStartDate, todayMillis);
+}
 
 /** The four bests of `findPersonalBests`. Each opens its session or its week. */
 export default function PersonalBests({ dogId, bests }) {
@@ -56,7 +67,7 @@ function BestCard({ label, best, icon, format, unit, onOpen }) {
     const { formatRelativeDay } = useFormatter();
     const todayMillis = useToday();
     const value = best ? format(best.value) : MISSING_VALUE;
-    const dayText = best ? formatRelativeDay(best.session?.startedAt ?? best.weekStartDate, todayMillis) : 'Not yet';
+    const dayText = describeDay(best, todayMillis, formatRelativeDay);
 
     return (
         <Card

@@ -1,4 +1,5 @@
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { formatCount } from '../../utils/formatCount.js';
 import AppText from '../ui/AppText.jsx';
 import Figure from '../ui/Figure.jsx';
@@ -22,6 +23,15 @@ export default function StreakCard({ progress: { weeks, streakWeekCount, longest
     const { distance } = useFormatter();
     const currentWeek = weeks.at(-1);
     const hasGoal = currentWeek.goalM !== null;
+    const isStacked = useIsNarrowLayout();
+    const longestStreak = longestStreakWeekCount > 0 && (
+        <Figure
+            value={String(longestStreakWeekCount)}
+            unit={longestStreakWeekCount === 1 ? 'week' : 'weeks'}
+            label="Longest"
+            align={isStacked ? 'flex-start' : 'flex-end'}
+        />
+    );
 
     return (
         <RowCard>
@@ -30,12 +40,10 @@ export default function StreakCard({ progress: { weeks, streakWeekCount, longest
                 tone={streakWeekCount > 0 ? 'warning' : 'neutral'}
                 title={streakWeekCount > 0 ? `${formatCount(streakWeekCount, 'week')} in a row` : 'No current streak'}
                 subtitle={describeNextStep(currentWeek, streakWeekCount, distance)}
-                trailing={
-                    longestStreakWeekCount > 0 && (
-                        <Figure value={String(longestStreakWeekCount)} unit="wk" label="Longest" align="flex-end" />
-                    )
-                }
-            />
+                trailing={!isStacked && longestStreak}
+            >
+                {isStacked && longestStreak}
+            </ListRow>
             <ListRow
                 icon="flag"
                 title="Weekly goal"

@@ -10,7 +10,7 @@ export default function ThisWeekCard({ dog }) {
     return (
         <Card>
             <SectionHeader title="This week" trailing={<WeekDistance week={week} isLoaded={status === 'ready'} />} />
-            <DayBars days={days} />
+            <DayBars days={days} isLoaded={status === 'ready'} />
         </Card>
     );
 }

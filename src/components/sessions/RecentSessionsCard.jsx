@@ -1,11 +1,11 @@
 import { useFormatter } from '../../context/FormatterContext.jsx';
-import { useOpenSession } from '../../hooks/useOpenSession.js';
 import { useRecentSessions } from '../../hooks/useRecentSessions.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDuration } from '../../utils/formatDuration.js';
+import IconTile from '../ui/IconTile.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import RowCard from '../ui/RowCard.jsx';
-import SessionDistance from './SessionDistance.jsx';
+import SessionRow from './SessionRow.jsx';
 
 export default function RecentSessionsCard({ dog }) {
     const { status, data: sessions, retry } = useRecentSessions(dog.id);
@@ -40,20 +40,15 @@ export default function RecentSessionsCard({ dog }) {
 }
 
 function RecentSessionRow({ session }) {
-    const { distance, speed, formatRelativeDay, formatTime } = useFormatter();
+    const { speed, formatRelativeDay, formatTime } = useFormatter();
     const todayMillis = useToday();
-    const openSession = useOpenSession();
-    const title = `${formatRelativeDay(session.startedAt, todayMillis)}, ${formatTime(session.startedAt)}`;
-    const subtitle = `${formatDuration(session.activeSec)} · avg ${speed.formatWithUnit(session.avgMs)}`;
 
     return (
-        <ListRow
-            icon={session.competitionRunId ? 'trophy' : 'speedometer'}
-            title={title}
-            subtitle={subtitle}
-            label={`${title}, ${distance.formatWithUnit(session.distanceM)}, ${subtitle}`}
-            trailing={<SessionDistance session={session} />}
-            onPress={() => openSession(session)}
+        <SessionRow
+            session={session}
+            leading={<IconTile icon={session.competitionRunId ? 'trophy' : 'speedometer'} />}
+            title={`${formatRelativeDay(session.startedAt, todayMillis)}, ${formatTime(session.startedAt)}`}
+            details={[formatDuration(session.activeSec), `avg ${speed.formatWithUnit(session.avgMs)}`]}
         />
     );
 }

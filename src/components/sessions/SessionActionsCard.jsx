@@ -49,7 +49,7 @@ export default function SessionActionsCard({ dog, session, canEdit, canCorrect }
                 />
             )}
             <ListRow
-                icon="grid"
+                icon="document-text"
                 title="Export as CSV"
                 subtitle="Every second, for a spreadsheet"
                 onPress={() => exportSamples(dog, session)}

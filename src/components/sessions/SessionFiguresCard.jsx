@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { formatClock } from '../../utils/formatDuration.js';
 import Card from '../ui/Card.jsx';
 import Figure from '../ui/Figure.jsx';
@@ -12,8 +13,7 @@ const MIN_THREE_COLUMN_WIDTH = 350;
 /** `energyKcal` is null without a weight; `onAddWeight`, if given, is offered in its place. */
 export default function SessionFiguresCard({ session, energyKcal, onAddWeight }) {
     const { speed, formatNumber } = useFormatter();
-    const { width, fontScale } = useWindowDimensions();
-    const cellStyle = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? styles.thirdCell : styles.halfCell;
+    const cellStyle = useIsNarrowLayout(MIN_THREE_COLUMN_WIDTH) ? styles.halfCell : styles.thirdCell;
     const figures = [
         { label: 'Top speed', value: speed.format(session.topMs), unit: speed.symbol },
         { label: 'Average', value: speed.format(session.avgMs), unit: speed.symbol },

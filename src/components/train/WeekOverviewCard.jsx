@@ -5,6 +5,7 @@ import { hasPermission } from '../../../functions/shared/roles.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useStreakWeekCount } from '../../hooks/useStreakWeekCount.js';
 import DayBars from '../progress/DayBars.jsx';
 import GoalRing from '../progress/GoalRing.jsx';
@@ -20,6 +21,7 @@ export default function WeekOverviewCard({ dog }) {
     const { formatDateRange } = useFormatter();
     const { status, retry, week, days } = useCurrentWeek(dog);
     const streakWeekCount = useStreakWeekCount(dog, week.weekStartDate);
+    const isStacked = useIsNarrowLayout();
     const hasGoal = week.goalM !== null;
 
     if (status === 'error') {
@@ -34,9 +36,9 @@ export default function WeekOverviewCard({ dog }) {
     }
     return (
         <Card isFeature style={styles.card}>
-            <View style={styles.summary}>
+            <View style={isStacked ? styles.stackedSummary : styles.summary}>
                 <GoalRing distanceM={week.distanceM} goalM={week.goalM} />
-                <View style={styles.figures}>
+                <View style={isStacked ? styles.stackedFigures : styles.figures}>
                     <AppText variant="caption" maxFontSizeMultiplier={1.4}>
                         This week · {formatDateRange(days[0].date, days.at(-1).date)}
                     </AppText>
@@ -58,7 +60,7 @@ export default function WeekOverviewCard({ dog }) {
                     </View>
                 </View>
             </View>
-            <DayBars days={days} />
+            <DayBars days={days} isLoaded={status === 'ready'} />
         </Card>
     );
 }
@@ -67,6 +69,8 @@ const styles = StyleSheet.create({
     card: { paddingVertical: SPACING.lg + 2 },
     summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
     figures: { flex: 1 },
+    stackedSummary: { alignItems: 'center', gap: SPACING.md },
+    stackedFigures: { alignItems: 'center' },
     status: { minHeight: 26, alignItems: 'flex-start', gap: SPACING.xs },
     goalButton: { marginVertical: -SPACING.sm },
 });

@@ -21,3 +21,12 @@ test('ignores the unfinished week and weeks before the two periods', () => {
 test('is null when the earlier period has no distance', () => {
     expect(getTrendOf({ '2026-12-28': 5000 })).toBeNull();
 });
+
+test('is null when a part of the earlier period is hidden from the user', () => {
+    const distanceByWeek = new Map([
+        ['2026-11-30', 1000],
+        ['2026-12-28', 5000],
+    ]);
+
+    expect(getTrendPercent(distanceByWeek, CURRENT_WEEK, new Date(2026, 11, 1).getTime())).toBeNull();
+});

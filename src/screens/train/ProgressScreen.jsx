@@ -8,13 +8,16 @@ import StreakCard from '../../components/progress/StreakCard.jsx';
 import WeeklyDistanceCard from '../../components/progress/WeeklyDistanceCard.jsx';
 import NoSessionsState from '../../components/sessions/NoSessionsState.jsx';
 import SyncBanner from '../../components/sync/SyncBanner.jsx';
+import Banner from '../../components/ui/Banner.jsx';
 import BrandMark from '../../components/ui/BrandMark.jsx';
 import ErrorState from '../../components/ui/ErrorState.jsx';
 import LoadingState from '../../components/ui/LoadingState.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import { useFormatter } from '../../context/FormatterContext.jsx';
 import { PROGRESS_WEEK_COUNT } from '../../domain/progress/summarizeProgress.js';
 import { useDogSubscription } from '../../hooks/useDogSubscription.js';
+import { useHideBeforeAt } from '../../hooks/useHideBeforeAt.js';
 import { useProgress } from '../../hooks/useProgress.js';
 
 export default function ProgressScreen({ route }) {
@@ -27,7 +30,9 @@ export default function ProgressScreen({ route }) {
 
 function DogProgress({ dog }) {
     const navigation = useNavigation();
-    const { status, progress, retry } = useProgress(dog);
+    const { formatDate } = useFormatter();
+    const hideBeforeAt = useHideBeforeAt(dog);
+    const { status, progress, retry } = useProgress(dog, hideBeforeAt);
     useDogSubscription(dog.id);
 
     const hasSessions = progress?.sessionCount > 0;
@@ -49,6 +54,13 @@ function DogProgress({ dog }) {
     return (
         <Screen title="Progress" subtitle={`${dog.name} · last ${PROGRESS_WEEK_COUNT} weeks`} headerRight={headerRight}>
             <SyncBanner />
+            {hideBeforeAt !== null && (
+                <Banner
+                    icon="eye-off-outline"
+                    tone="neutral"
+                    message={`These figures cover the sessions shared with you, from ${formatDate(hideBeforeAt)} on.`}
+                />
+            )}
             {status === 'loading' && <LoadingState />}
             {status === 'error' && <ErrorState onRetry={retry} />}
             {status === 'ready' && !hasSessions && (

@@ -37,7 +37,7 @@ function SessionSummary({ dog, session, samples, isJustFinished }) {
     const { formatLongDate, formatTime } = useFormatter();
     const todayMillis = useToday();
     const weights = useRecords('weightEntry', dog.id);
-    const newBests = useNewBests(session, isJustFinished);
+    const newBests = useNewBests(dog, session, isJustFinished);
     const { canEdit, canCorrect } = getSessionPermissions(session, dog.role, userId);
     const canAddWeight = weights.status === 'ready' && hasPermission(dog.role, 'edit');
     const subtitle = `${formatLongDate(session.startedAt, todayMillis)}, ${formatTime(session.startedAt)}`;

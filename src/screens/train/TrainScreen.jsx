@@ -36,7 +36,7 @@ export default function TrainScreen() {
                     <EmptyState
                         icon="paw-outline"
                         title="Who’s training?"
-                        message="Add a dog and a treadmill, and the week fills in here."
+                        message="Add a dog and a treadmill, and each run of the week shows up here."
                         actionLabel="Add your dog"
                         actionIcon="add"
                         onAction={() => navigation.navigate('DogEditor')}

@@ -29,7 +29,7 @@ export default function CorrectionPreview({ control, session, previewSession }) 
                 return (
                     <View key={field}>
                         <Figure label={label} value={value} unit={unit} tone={isChanged ? 'primary' : undefined} />
-                        <AppText variant="captionStrong" color="secondaryText">
+                        <AppText variant="captionStrong" color="secondaryText" maxFontSizeMultiplier={1.3}>
                             {isChanged ? `was ${originalValue}` : 'unchanged'}
                         </AppText>
                     </View>
@@ -40,5 +40,11 @@ export default function CorrectionPreview({ control, session, previewSession }) 
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: SPACING.lg },
+    card: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: SPACING.sm,
+        paddingVertical: SPACING.lg,
+    },
 });

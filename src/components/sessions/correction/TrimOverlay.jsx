@@ -58,7 +58,7 @@ function TrimHandle({ edge, icon }) {
                 style={[styles.handle, { left: scaleX(edge.valueSec) - MIN_TARGET_SIZE / 2 }]}
             >
                 <View style={styles.grip}>
-                    <Icon name={icon} size={14} color="onButton" />
+                    <Icon name={icon} size={12} color="onButton" />
                 </View>
             </View>
         </GestureDetector>
@@ -78,7 +78,7 @@ const createStyles = ({ colors }) =>
             justifyContent: 'center',
         },
         grip: {
-            width: 16,
+            width: 14,
             height: 40,
             alignItems: 'center',
             justifyContent: 'center',
