@@ -49,7 +49,7 @@ service cloud.firestore {
         }
 
         function isCalendarDate(value) {
-            return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+            return value.matches('(19|2[0-9])[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
         }
 
         function isBytesWithin(value, maxSize) {

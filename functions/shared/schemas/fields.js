@@ -4,11 +4,14 @@ import { LIMITS } from '../limits.js';
 
 const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
+const CALENDAR_DATE_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/;
 const MAX_INSTANT_MILLIS = Date.UTC(9999, 0, 1);
 
 function isCalendarDate(text) {
     const date = new Date(`${text}T00:00:00Z`);
-    return !Number.isNaN(date.getTime()) && date.toISOString().slice(0, 10) === text;
+    return (
+        CALENDAR_DATE_PATTERN.test(text) && !Number.isNaN(date.getTime()) && date.toISOString().slice(0, 10) === text
+    );
 }
 
 function isBase64Within(text, maxByteCount) {

@@ -1,0 +1,5 @@
+import './adminEnvironment.js';
+
+import { randomUUID } from 'node:crypto';
+
+process.env.GCLOUD_PROJECT = `demo-isolated-${randomUUID().slice(0, 8)}`;
