@@ -23,9 +23,11 @@ export function addDog(writer, { demoDog, history, logins, treadmillId, nowMilli
     const dog = writer.addRecord('dog', 'dogs', {
         ...demoDog.fields,
         ownerId: owner.userId,
-        weeklyGoalHistory: [
-            { weekStartDate: getWeekStartDate(history[0].startedAt), goalM: demoDog.fields.weeklyGoalM },
-        ],
+        weeklyGoalM: demoDog.goals.at(-1).goalM,
+        weeklyGoalHistory: demoDog.goals.map(({ weeksAgo, goalM }) => ({
+            weekStartDate: getWeekStartDate(addDays(nowMillis, -7 * weeksAgo).getTime()),
+            goalM,
+        })),
     });
     const dogPath = `dogs/${dog.id}`;
 

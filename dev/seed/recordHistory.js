@@ -31,7 +31,7 @@ function recordSession({ fields, speedsMs }, { startedAt, steps, getRandom, note
 
 /** Returns the measured fields of a demo dog's sessions up to `nowMillis`, oldest first. The last follows its workout. */
 export function recordHistory(demoDog, nowMillis) {
-    const getRandom = createRandom(demoDog.fields.weeklyGoalM);
+    const getRandom = createRandom(demoDog.goals[0].goalM);
     const latestStartedAt = addMinutes(nowMillis, -LATEST_SESSION_AGE_MINUTES).getTime();
     const sessions = [];
 

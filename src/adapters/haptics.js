@@ -17,7 +17,7 @@ export function createHaptics() {
     return {
         play(pattern) {
             // A device without a vibrator rejects, which must not fail the action that the feedback accompanies.
-            PLAYERS_BY_PATTERN[pattern]().catch(() => {});
+            return PLAYERS_BY_PATTERN[pattern]().catch(() => {});
         },
     };
 }

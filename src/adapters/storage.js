@@ -6,9 +6,9 @@ export function createStorage() {
         setItem: (key, value) => AsyncStorage.setItem(key, value),
         removeItem: (key) => AsyncStorage.removeItem(key),
         getAllKeys: () => AsyncStorage.getAllKeys(),
-        // AsyncStorage rejects an empty array in multiSet and multiRemove.
-        multiGet: async (keys) => (keys.length > 0 ? AsyncStorage.multiGet(keys) : []),
+        multiGet: (keys) => AsyncStorage.multiGet(keys),
+        multiRemove: (keys) => AsyncStorage.multiRemove(keys),
+        // AsyncStorage throws on an empty multiSet.
         multiSet: async (entries) => (entries.length > 0 ? AsyncStorage.multiSet(entries) : undefined),
-        multiRemove: async (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined),
     };
 }

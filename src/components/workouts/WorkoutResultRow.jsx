@@ -5,7 +5,7 @@ import { useFormatter } from '../../context/FormatterContext.jsx';
 import { describeStep } from '../../domain/workout/describeWorkout.js';
 import { formatClock } from '../../utils/formatDuration.js';
 import AppText from '../ui/AppText.jsx';
-import ProgressTrack from './ProgressTrack.jsx';
+import ProgressTrack from '../ui/ProgressTrack.jsx';
 
 const GAIT_PARTICIPLES = { walk: 'walking', trot: 'trotting', run: 'running', rest: 'still' };
 

@@ -22,7 +22,7 @@ export default function WorkoutSheet({ title, subtitle, actionIcon, leadingGroup
     const groups = [
         leadingGroup,
         { title: 'My workouts', ...useWorkouts() },
-        { title: 'Templates', workouts: WORKOUT_TEMPLATES },
+        { title: 'Templates (not veterinary advice)', workouts: WORKOUT_TEMPLATES },
     ].filter(Boolean);
     const failedGroup = groups.find((group) => group.status === 'error');
 
@@ -56,7 +56,7 @@ export default function WorkoutSheet({ title, subtitle, actionIcon, leadingGroup
                 .filter((group) => group.workouts.length > 0)
                 .map((group) => (
                     <View key={group.title} style={styles.group}>
-                        <AppText variant="captionStrong" color="secondaryText" role="heading" numberOfLines={1}>
+                        <AppText variant="captionStrong" color="secondaryText" role="heading" numberOfLines={2}>
                             {group.title}
                         </AppText>
                         <RowList>

@@ -11,7 +11,7 @@ import Badge from '../ui/Badge.jsx';
 import Card from '../ui/Card.jsx';
 import Figure from '../ui/Figure.jsx';
 import IconTile from '../ui/IconTile.jsx';
-import ProgressTrack from './ProgressTrack.jsx';
+import ProgressTrack from '../ui/ProgressTrack.jsx';
 import StepIcon from './StepIcon.jsx';
 
 /** The current step of a live recording's workout, what is left of it, and what comes next. */

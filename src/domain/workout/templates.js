@@ -9,17 +9,17 @@ export const WORKOUT_TEMPLATES = [
     {
         id: 'first-session',
         name: 'First session',
-        blocks: [
-            createWalkBlock(1),
-            createBlock(2, createStep('rest', 0.5), createStep('walk', 1)),
-            createWalkBlock(1),
-        ],
+        blocks: [createBlock(3, createStep('walk', 1), createStep('rest', 0.5)), createWalkBlock(1.5)],
         speedCeilingMs: 8 * KILOMETRES_PER_HOUR,
     },
     {
         id: 'easy-conditioning',
         name: 'Easy conditioning',
-        blocks: [createWalkBlock(4), createBlock(2, createStep('trot', 5), createStep('walk', 1)), createWalkBlock(4)],
+        blocks: [
+            createWalkBlock(4),
+            createBlock(1, createStep('trot', 5), createStep('walk', 2), createStep('trot', 5)),
+            createWalkBlock(4),
+        ],
         speedCeilingMs: null,
     },
     {
@@ -35,7 +35,11 @@ export const WORKOUT_TEMPLATES = [
     {
         id: 'rehab-walk',
         name: 'Rehab walk',
-        blocks: [createWalkBlock(2), createBlock(2, createStep('rest', 1), createStep('walk', 2)), createWalkBlock(2)],
+        blocks: [
+            createWalkBlock(2),
+            createBlock(1, createStep('rest', 1), createStep('walk', 4), createStep('rest', 1)),
+            createWalkBlock(2),
+        ],
         speedCeilingMs: 5 * KILOMETRES_PER_HOUR,
     },
 ];

@@ -42,9 +42,9 @@ export function createCueService({ recording: recordingService, store, locale, s
     function handleEvent({ type, recording }) {
         if (recording.status === 'finished' || recording.status === 'discarded') {
             coachesById.delete(recording.id);
-        } else if (type === 'progress' && recording.workout) {
+        } else if (recording.workout) {
             getCoach(recording)
-                .findCues(recording)
+                .findCues({ type, recording })
                 .forEach((cue) => playRecordingCue(cue, recording));
         }
         if (type in CUES_BY_EVENT_TYPE) {

@@ -2,43 +2,39 @@ import { createCeilingMonitor } from '../../domain/workout/createCeilingMonitor.
 import { createWorkoutTracker } from '../../domain/workout/createWorkoutTracker.js';
 import { describeStepRemainder, describeStepStart } from './cuePhrases.js';
 
+const COMPLETION_CUE = { text: 'Workout complete.', hapticPattern: 'success' };
+const CEILING_CUE = { text: 'Too fast. Slow down.', hapticPattern: 'warning' };
+
 /** Turns the events of one recording that follows `workout` into cues, each `{ text, hapticPattern }`. */
 export function createWorkoutCoach({ workout, getSamples, getDistanceUnit }) {
     const tracker = createWorkoutTracker(workout.blocks);
     const ceilingMonitor = createCeilingMonitor(workout.speedCeilingMs);
     let announcedStepIndex = -1;
-    let isResuming = false;
 
-    function findStepCue(recording) {
+    function findResumeCue(recording) {
         const progress = tracker.getProgress(getSamples(), recording);
-        const isNewStep = progress.stepIndex > announcedStepIndex;
-        const isResumedStep = isResuming && progress.step !== null;
-        const wasResuming = isResuming;
-        announcedStepIndex = Math.max(announcedStepIndex, progress.stepIndex);
-        isResuming = false;
-
-        if (isResumedStep) {
-            return { text: describeStepRemainder(progress, getDistanceUnit()), hapticPattern: 'impact' };
-        }
-        if (!isNewStep || wasResuming) {
-            return null;
-        }
-        return progress.step
-            ? { text: describeStepStart(progress.step, getDistanceUnit()), hapticPattern: 'impact' }
-            : { text: 'Workout complete.', hapticPattern: 'success' };
+        announcedStepIndex = progress.stepIndex;
+        return progress.step && { text: describeStepRemainder(progress, getDistanceUnit()), hapticPattern: 'impact' };
     }
 
-    function findCeilingCue(recording) {
-        return ceilingMonitor.addReading(recording) ? { text: 'Too fast. Slow down.', hapticPattern: 'warning' } : null;
+    function findStepCue(recording) {
+        const { stepIndex, step } = tracker.getProgress(getSamples(), recording);
+        if (stepIndex <= announcedStepIndex) {
+            return null;
+        }
+        announcedStepIndex = stepIndex;
+        return step ? { text: describeStepStart(step, getDistanceUnit()), hapticPattern: 'impact' } : COMPLETION_CUE;
     }
 
     return {
-        findCues(recording) {
-            if (recording.status !== 'recording') {
-                isResuming = recording.status === 'paused' && recording.elapsedSec > 0;
-                return [];
+        findCues({ type, recording }) {
+            if (type === 'resumed') {
+                return [findResumeCue(recording)].filter(Boolean);
             }
-            return [findStepCue(recording), findCeilingCue(recording)].filter(Boolean);
+            if (type === 'progress' && recording.status === 'recording') {
+                return [findStepCue(recording), ceilingMonitor.addReading(recording) && CEILING_CUE].filter(Boolean);
+            }
+            return [];
         },
     };
 }
