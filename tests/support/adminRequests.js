@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { getEmulatorHosts, PROJECT_ID } from './emulators.js';
 
 async function sendAdminRequest(url, { method = 'GET', body } = {}) {
@@ -15,6 +17,15 @@ async function sendAdminRequest(url, { method = 'GET', body } = {}) {
 function callAuthApi(operation, body) {
     const url = `http://${getEmulatorHosts().auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/${operation}`;
     return sendAdminRequest(url, { method: 'POST', body });
+}
+
+/** Creates an empty Firestore project with the app's rules, and returns its id. */
+export async function createFirestoreProject() {
+    const projectId = `demo-${randomUUID().slice(0, 8)}`;
+    const url = `http://${getEmulatorHosts().firestore}/emulator/v1/projects/${projectId}:securityRules`;
+    const rules = { files: [{ content: readFileSync('firestore.rules', 'utf8') }] };
+    await sendAdminRequest(url, { method: 'PUT', body: { rules } });
+    return projectId;
 }
 
 /** Replaces `config/app`. Every client of `projectId` follows it, so give such a test a project of its own. */

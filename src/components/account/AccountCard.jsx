@@ -17,7 +17,9 @@ export default function AccountCard() {
             <View style={styles.identity}>
                 <Avatar name={user.email} size={52} />
                 <View style={styles.text}>
-                    <AppText variant="bodyStrong">{user.email}</AppText>
+                    <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.email}>
+                        {user.email}
+                    </AppText>
                     {user.isEmailVerified ? (
                         <Badge icon="checkmark-circle" tone="success" label="Email verified" />
                     ) : (
@@ -42,5 +44,6 @@ export default function AccountCard() {
 
 const styles = StyleSheet.create({
     identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    email: { alignSelf: 'stretch' },
     text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
 });

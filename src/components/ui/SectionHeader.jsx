@@ -19,7 +19,14 @@ export default function SectionHeader({ title, subtitle, actionLabel, onAction, 
 }
 
 const styles = StyleSheet.create({
-    header: { minHeight: 28, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+    header: {
+        minHeight: 28,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        columnGap: SPACING.md,
+    },
     text: { flexGrow: 1, flexShrink: 1 },
     action: { marginVertical: -SPACING.sm },
 });

@@ -4,9 +4,13 @@ import { useThemedStyles } from '../../hooks/useThemedStyles.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
+// With more segments, a long label needs room from its neighbours.
+const MAX_EQUAL_SEGMENT_COUNT = 2;
+
 /** One choice among two to four `options` (`{ value, label }`). */
 export default function SegmentedControl({ label, options, value, onChange, isDisabled }) {
     const styles = useThemedStyles(createStyles);
+    const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
 
     return (
         <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -20,7 +24,7 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
                         aria-checked={isSelected}
                         isDisabled={isDisabled}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, isSelected && styles.selected]}
+                        style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
                     >
                         <AppText
                             variant="label"
@@ -50,5 +54,6 @@ const createStyles = ({ colors }) =>
             paddingHorizontal: SPACING.sm,
             borderRadius: RADIUS.input,
         },
+        equalWidth: { flexBasis: 0 },
         selected: { backgroundColor: colors.button },
     });

@@ -43,7 +43,7 @@ export default function UnitsScreen() {
             </Card>
             <UnitsPreview unitSettings={selectedUnits} />
             <AppText variant="caption" align="center">
-                Switch whenever you like. Your records are converted, never changed.
+                Switching units never changes your records.
             </AppText>
         </Screen>
     );
