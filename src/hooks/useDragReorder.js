@@ -4,8 +4,8 @@ import {
     clamp,
     scrollTo,
     useAnimatedRef,
+    useAnimatedScrollHandler,
     useFrameCallback,
-    useScrollOffset,
     useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -30,7 +30,8 @@ function getAutoScrollFactor(touchY, viewportHeight) {
 export function useDragReorder({ items, rowHeight, handleWidth, onMove }) {
     const { haptics } = useAdapters();
     const listRef = useAnimatedRef();
-    const scrollOffset = useScrollOffset(listRef);
+    const scrollOffset = useSharedValue(0);
+    const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
     const [draggedIndex, setDraggedIndex] = useState(null);
     const viewportHeight = useSharedValue(0);
     const touchY = useSharedValue(0);
@@ -101,6 +102,7 @@ export function useDragReorder({ items, rowHeight, handleWidth, onMove }) {
         listRef,
         draggedIndex,
         drag: { fromIndex, toIndex, rowTop },
+        handleScroll,
         handleLayout: (event) => viewportHeight.set(event.nativeEvent.layout.height),
     };
 }

@@ -1,3 +1,5 @@
+import { buildEvent } from '../../src/domain/competition/buildEvent.js';
+
 /** Builds one entrant per name, in order. The id is the name in lower case. */
 export function buildEntrants(names, overridesByName = {}) {
     return names.map((name, index) => ({
@@ -26,4 +28,33 @@ export function buildRuns(rows) {
         voidReason: null,
         ...overrides,
     }));
+}
+
+/** Builds the event of a running 60 s distance competition, as its creating phone sees it. */
+export function buildTestEvent({ competition: overrides, entrants, runs }) {
+    const device = { userId: 'user-1', deviceId: 'device-1' };
+    const competition = {
+        name: 'Winter Mill Sprint',
+        date: '2027-01-09',
+        runSec: 60,
+        metric: 'distance',
+        status: 'running',
+        ownerId: device.userId,
+        deviceId: device.deviceId,
+        ...overrides,
+    };
+    return buildEvent({ competition, lock: null, entrants, runs, device });
+}
+
+/** Builds `entrantCount` entrants in four classes with three runs each. The results are dense, so many are near-equal. */
+export function buildLargeField(entrantCount) {
+    const classNames = ['Small', 'Medium', 'Large', 'Veteran'];
+    const entrants = buildEntrants(Array.from({ length: entrantCount }, (_, index) => `Dog ${index + 1}`)).map(
+        (entrant, index) => ({ ...entrant, className: classNames[index % classNames.length] }),
+    );
+    const rows = [...entrants, ...entrants, ...entrants].map(({ id }, index) => [
+        id,
+        380 + ((index * 7919) % 60_000) / 1000,
+    ]);
+    return { entrants, runs: buildRuns(rows) };
 }

@@ -9,7 +9,7 @@ async function openRunning({ seed, navigate }, routeName) {
 
 async function startRun({ seed, press, waitForText, setSpeed }, name) {
     await press(`Start ${name}`);
-    await waitForText('Waiting for first step');
+    await waitForText('Ready. Waiting');
     await setSpeed(seed.treadmills.garage.sensorId, 6.9);
 }
 
@@ -33,7 +33,7 @@ export const scenarios = [
             await capture('competition-editor');
             await press('Create competition');
             await press('Add entrants');
-            await press('Paste a list');
+            await press('Paste list');
             await fill('Entry list', `${PASTED_LIST}\nRex, Bella, Otis`);
             await press('Check the list');
             await capture('competition-paste-error');
@@ -41,7 +41,7 @@ export const scenarios = [
             await press('Check the list');
             await capture('competition-paste-check');
             await press('Enter 7 dogs');
-            await waitForText('Add a dog');
+            await waitForText('Add dog');
             await capture('competition-entrants');
             await press('3, Zoë, Small');
             await capture('competition-entrant-actions');
@@ -107,6 +107,7 @@ export const scenarios = [
                 seed.competitions.running.id,
             );
             await press('Done');
+            await goBack();
             await capture('competition-read-only');
             await navigate('ContinueCode');
             await fill('Continue code', 'K7M-2QX');

@@ -36,7 +36,7 @@ export default function BetweenRuns({ event }) {
                     progress={0}
                 >
                     <AppText variant="secondary" align="center">
-                        The clock starts at the dog’s first step, and stops by itself.
+                        The clock starts at the dog’s first step.
                     </AppText>
                 </RunDial>
             )}

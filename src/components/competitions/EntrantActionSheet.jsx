@@ -41,7 +41,7 @@ export default function EntrantActionSheet({ event, entrant, onClose }) {
     }
 
     // Once the event runs, another phone can hold a run of this entrant that has not arrived, so it is only withdrawn.
-    const isDeletable = competition.status === 'draft' && !hasRuns;
+    const isDeletable = competition.status === 'draft' && !hasRuns && !competitions.findRecordingId(competitionId);
     const actions = [
         queueIndex !== 0 && { icon: 'play', title: 'Run next', onPress: () => enqueueEntrant('front') },
         queueIndex > 0 && { icon: 'arrow-up', title: 'Move up', onPress: () => moveEntrant(queueIndex - 1) },

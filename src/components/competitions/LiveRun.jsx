@@ -10,16 +10,32 @@ import RunDial from './RunDial.jsx';
 import RunFrame from './RunFrame.jsx';
 import UpNextCard from './UpNextCard.jsx';
 
+// The handler watches the dial from the treadmill, so it also says when the dog may start.
+function getDialProps(run) {
+    const { durationLimitSec, elapsedSec, isArmed, connectionStatus } = run;
+    if (run.startedAt !== null) {
+        const remainingSec = Math.max(0, Math.ceil(durationLimitSec - elapsedSec));
+        return {
+            value: formatClock(remainingSec),
+            caption: 'left',
+            progress: elapsedSec / durationLimitSec,
+            tone: 'warning',
+        };
+    }
+    return isArmed && connectionStatus === 'connected'
+        ? { value: 'Go', caption: `${formatClock(durationLimitSec)} to run`, progress: 1, tone: 'success' }
+        : { value: 'Wait', caption: 'hold the dog', progress: 1, tone: 'danger' };
+}
+
 /** A run from the Start tap until its result is saved. `run` is the recording's snapshot. */
 export default function LiveRun({ event, run }) {
     const { recording } = useServices();
     const { confirm } = useDialog();
     const { competition, queue, runs } = event;
-    const remainingSec = Math.max(0, Math.ceil(run.durationLimitSec - run.elapsedSec));
 
     const [cancelRun] = useAction(async () => {
         const isConfirmed =
-            run.elapsedSec === 0 ||
+            run.startedAt === null ||
             (await confirm({
                 icon: 'close-circle-outline',
                 tone: 'danger',
@@ -39,13 +55,8 @@ export default function LiveRun({ event, run }) {
             runNumber={runs.filter(({ id }) => id !== run.id).length + 1}
             footer={<Button label="Cancel this run" icon="close" variant="secondary" onPress={cancelRun} />}
         >
-            <RunDial
-                name={run.name}
-                value={formatClock(remainingSec)}
-                caption="left"
-                progress={run.elapsedSec / run.durationLimitSec}
-                tone="warning"
-            >
+            {/* The key restarts the ring at the first step, so that it does not unwind from full. */}
+            <RunDial key={run.startedAt} name={run.name} {...getDialProps(run)}>
                 <LiveRunFigures run={run} metric={competition.metric} />
                 <LiveRunBadge run={run} event={event} />
             </RunDial>

@@ -5,18 +5,21 @@ import Badge from '../ui/Badge.jsx';
 
 const BADGE_BY_STATUS = {
     settling: { label: 'Waiting for the belt to stop', icon: 'hand-left', tone: 'warning' },
-    waiting: { label: 'Waiting for first step', icon: 'paw', tone: 'success' },
+    waiting: { label: 'Ready. Waiting for first step', icon: 'paw', tone: 'success' },
     closing: { label: 'Time is up. Reading the sensor…', icon: 'hourglass', tone: 'warning' },
     saving: { label: 'Saving the result…', icon: 'checkmark', tone: 'success' },
 };
 const CONNECTING_BADGE = { label: 'Connecting to the sensor…', icon: 'bluetooth', tone: 'neutral' };
+const CHECKING_BADGE = { label: 'Checking that the belt is still…', icon: 'hand-left', tone: 'warning' };
 const SENSOR_LOST_BADGE = { label: 'Sensor lost', icon: 'warning', tone: 'danger' };
 const RUNNING_BADGE = { label: 'Running', icon: 'ellipse', tone: 'success' };
 
 function getBadge(run, { competition: { metric, runSec }, ranking }) {
-    const hasStarted = run.status !== 'settling' && run.status !== 'waiting';
-    if (!hasStarted && run.connectionStatus !== 'connected') {
+    if (run.startedAt === null && run.connectionStatus !== 'connected') {
         return CONNECTING_BADGE;
+    }
+    if (run.status === 'waiting' && !run.isArmed) {
+        return CHECKING_BADGE;
     }
     if (run.status !== 'recording') {
         return BADGE_BY_STATUS[run.status] ?? BADGE_BY_STATUS.saving;

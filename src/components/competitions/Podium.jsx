@@ -74,7 +74,7 @@ export default function Podium({ ranked, resultFormat, onSelect }) {
 
 const styles = StyleSheet.create({
     podium: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-    step: { flex: 1, alignItems: 'center' },
+    step: { flex: 1, minWidth: 0, alignItems: 'center' },
     vacant: { opacity: 0.4 },
     name: { alignSelf: 'stretch', marginTop: SPACING.sm, fontSize: 15 },
     block: {

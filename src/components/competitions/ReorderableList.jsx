@@ -32,7 +32,7 @@ function ShiftingRow({ index, rowHeight, drag, children }) {
  * column at the right edge, where `renderRow(item, index, isDragged)` should draw a handle.
  */
 export default function ReorderableList({ items, rowHeight, renderRow, onMove }) {
-    const { gesture, listRef, handleLayout, drag, draggedIndex } = useDragReorder({
+    const { gesture, listRef, handleLayout, handleScroll, drag, draggedIndex } = useDragReorder({
         items,
         rowHeight,
         handleWidth: HANDLE_COLUMN_WIDTH,
@@ -48,6 +48,7 @@ export default function ReorderableList({ items, rowHeight, renderRow, onMove })
                     data={items}
                     getItemLayout={(_items, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
                     windowSize={5}
+                    onScroll={handleScroll}
                     contentContainerStyle={styles.content}
                     renderItem={({ item, index }) => (
                         <ShiftingRow index={index} rowHeight={rowHeight} drag={drag}>

@@ -6,7 +6,7 @@ import { formatRunDuration } from '../../domain/competition/competitionText.js';
 import NumberField from '../form/NumberField.jsx';
 import ChipGroup from '../ui/ChipGroup.jsx';
 
-const PRESET_OPTIONS = [30, 60, 120, 300, 600].map((runSec) => ({
+const PRESET_OPTIONS = [30, 60, 120, 300].map((runSec) => ({
     value: String(runSec),
     label: formatRunDuration(runSec),
 }));

@@ -30,7 +30,7 @@ export default function RunResult({ event, run }) {
             value={resultFormat.formatValue(run)}
             caption={resultFormat.unit}
             progress={run.activeSec / event.competition.runSec}
-            tone={isVoid ? 'neutral' : 'success'}
+            tone={isVoid ? 'neutral' : 'primary'}
         >
             {isVoid ? <Badge label="Voided" icon="ban" tone="danger" isLarge /> : <RankBadges standing={standing} />}
             {bestRun && bestRun !== run && (

@@ -7,6 +7,8 @@ import { useEventTreadmill } from '../../hooks/useEventTreadmill.js';
 import { useStartRecording } from '../../hooks/useStartRecording.js';
 import Button from '../ui/Button.jsx';
 
+const MAX_LABEL_LENGTH = 28;
+
 /** Starts `entrant`'s run. On a phone without a paired sensor, it opens the pairing screen instead. */
 export default function StartRunButton({ event: { competition }, entrant, verb = 'Start' }) {
     const navigation = useNavigation();
@@ -21,5 +23,14 @@ export default function StartRunButton({ event: { competition }, entrant, verb =
         const openPairing = () => navigation.navigate('SensorPairing', getPairingParams(treadmill));
         return <Button label="Pair the sensor with this phone" icon="bluetooth" onPress={openPairing} />;
     }
-    return <Button label={`${verb} ${entrant.displayName}`} icon="play" isBusy={isBusy} onPress={startRun} />;
+    const fullLabel = `${verb} ${entrant.displayName}`;
+    return (
+        <Button
+            label={fullLabel.length > MAX_LABEL_LENGTH ? verb : fullLabel}
+            accessibilityLabel={fullLabel}
+            icon="play"
+            isBusy={isBusy}
+            onPress={startRun}
+        />
+    );
 }

@@ -1,6 +1,5 @@
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
-import { formatRunDuration } from '../../domain/competition/competitionText.js';
 import { useAction } from '../../hooks/useAction.js';
 import Button from '../ui/Button.jsx';
 import EmptyState from '../ui/EmptyState.jsx';
@@ -19,8 +18,8 @@ function describeProblem(run, { shortDistance }) {
     if (run.status === 'sensorLost') {
         return {
             icon: 'warning-outline',
-            title: `The sensor was lost during ${run.name}’s run`,
-            message: `It didn’t come back in time. Up to then, it measured ${shortDistance.formatWithUnit(run.distanceM, 1)} of the ${formatRunDuration(run.durationLimitSec)} run.`,
+            title: `${run.name}’s run is incomplete`,
+            message: `The sensor was lost after ${shortDistance.formatWithUnit(run.distanceM, 1)}, and didn’t come back in time.`,
         };
     }
     return {
@@ -42,7 +41,7 @@ export default function UnsavedRun({ event, run }) {
         <Button label="Try again" icon="refresh" isBusy={isSaving} onPress={saveRun} />
     ) : (
         <>
-            {run.status === 'sensorLost' ? (
+            {run.status === 'sensorLost' && event.isEditable ? (
                 <Button label="Keep the measured part" variant="secondary" isBusy={isSaving} onPress={saveRun} />
             ) : (
                 <Button label="Back to the queue" variant="secondary" onPress={discardRun} />

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { normalizeEntryText, removeInvisibleCharacters, splitListLine } from './splitListLine.js';
 
+const QUOTED_LENGTH = 20;
 const NAME_HEADING_PATTERN = /^((dog|dog['’]s|call|entrant)[ _]?)?names?:?$|^(dog|entrant|competitor)s?:?$/i;
 const CLASS_HEADING_PATTERN = /^(class|category|division|group|size)([ _]?name)?:?$/i;
 const LIST_MARKER_PATTERN = /^\s*(?:[•◦▪‣·●○]|[-–—*+](?=\s)|#?\d{1,3}(?:[.)](?!\d)|\s*[-–:](?=\s))|\(\d{1,3}\))\s*/;
@@ -57,6 +58,11 @@ function parseLine(line, header) {
     return { entry: { name, className: className || null } };
 }
 
+function quoteLine(line) {
+    const characters = [...normalizeEntryText(line.text)];
+    return `“${characters.slice(0, QUOTED_LENGTH).join('')}${characters.length > QUOTED_LENGTH ? '…' : ''}”`;
+}
+
 function listIgnoredColumns(header) {
     return header.headings.filter(
         (heading, index) => heading && index !== header.nameIndex && index !== header.classIndex,
@@ -90,7 +96,7 @@ export function parseEntrantList(text, existingCount = 0) {
         if (entry) {
             entries.push(entry);
         } else {
-            errors.push(`Line ${line.number} ${problem}.`);
+            errors.push(`Line ${line.number} (${quoteLine(line)}) ${problem}.`);
         }
     }
     if (entryLines.length === 0) {

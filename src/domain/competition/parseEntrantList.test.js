@@ -68,11 +68,11 @@ test('reports the lines and columns that a header row excludes', () => {
 });
 
 test.each([
-    ['Max, Bella, Rex', 'Line 3 has more than a name and a class. Put one dog on each line.'],
-    [';Small', 'Line 3 has no name.'],
-    ['"Max, Small', 'Line 3 has a quotation mark that is not closed.'],
-    ['x'.repeat(61), 'Line 3 has a name of more than 60 characters.'],
-    [`Max,${'x'.repeat(61)}`, 'Line 3 has a class of more than 60 characters.'],
+    ['Max, Bella, Rex', 'Line 3 (“Max, Bella, Rex”) has more than a name and a class. Put one dog on each line.'],
+    [';Small', 'Line 3 (“;Small”) has no name.'],
+    ['"Max, Small', 'Line 3 (“"Max, Small”) has a quotation mark that is not closed.'],
+    ['x'.repeat(61), 'Line 3 (“xxxxxxxxxxxxxxxxxxxx…”) has a name of more than 60 characters.'],
+    [`Max,${'x'.repeat(61)}`, 'Line 3 (“Max,xxxxxxxxxxxxxxxx…”) has a class of more than 60 characters.'],
 ])('reports the line number and the cause for %s', (line, expectedError) => {
     expect(parseEntrantList(`Juno\n\n${line}`).errors).toEqual([expectedError]);
 });

@@ -53,12 +53,12 @@ function EntrantList({ event }) {
     const footer = (
         <ButtonRow>
             <Button
-                label="Paste a list"
+                label="Paste list"
                 icon="clipboard-outline"
                 variant="secondary"
                 onPress={() => openScreen('EntrantImport')}
             />
-            <Button label="Add a dog" icon="add" onPress={() => openScreen('EntrantEditor')} />
+            <Button label="Add dog" icon="add" onPress={() => openScreen('EntrantEditor')} />
         </ButtonRow>
     );
 

@@ -21,6 +21,19 @@ export function createCompetitionService({ store, sync, recording, callFunction,
         await store.saveRecord('competition', { id }, changes);
     }
 
+    // The outbox uploads in order, so the event is complete on the server once its last waiting write is.
+    async function waitForEventUpload(competitionId) {
+        await sync.waitForUpload('competition', competitionId);
+        const lastWrite = store.outbox
+            .getSnapshot()
+            .items.filter((item) => !item.failureReason)
+            .flatMap((item) => item.writes)
+            .findLast((write) => write.parentId === competitionId);
+        if (lastWrite) {
+            await sync.waitForUpload(lastWrite.type, lastWrite.id);
+        }
+    }
+
     async function takeLock(request) {
         const { competitionId } = await callFunction('takeCompetitionLock', { ...request, deviceId: store.deviceId });
         await sync.downloadCompetition(competitionId);
@@ -28,7 +41,7 @@ export function createCompetitionService({ store, sync, recording, callFunction,
     }
 
     return {
-        ...createEntrantActions({ store, loadHeldEvent, createId }),
+        ...createEntrantActions({ store, loadHeldEvent, findRecordingId: runActions.findRecordingId, createId }),
         ...runActions,
         updateCompetition,
 
@@ -53,7 +66,7 @@ export function createCompetitionService({ store, sync, recording, callFunction,
             // Another account cannot read the treadmill, so a draft takes over its current calibration first.
             const treadmill = getEventTreadmill(competition, await store.loadRecords('treadmill'));
             await updateCompetition(id, getTreadmillFields(treadmill));
-            await sync.waitForUpload('competition', id);
+            await waitForEventUpload(id);
             return callFunction('createContinueCode', { competitionId: id });
         },
 

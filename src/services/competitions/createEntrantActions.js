@@ -4,7 +4,7 @@ import { planEnqueue, planMove, planNextRound } from '../../domain/competition/q
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { createRefusal } from './createEventLoader.js';
 
-export function createEntrantActions({ store, loadHeldEvent, createId }) {
+export function createEntrantActions({ store, loadHeldEvent, findRecordingId, createId }) {
     // Each plan reads the positions and numbers that the previous one wrote, so two quick taps must not interleave.
     const enqueueTask = createSerialQueue();
 
@@ -40,8 +40,8 @@ export function createEntrantActions({ store, loadHeldEvent, createId }) {
 
         async deleteEntrant(competitionId, id) {
             const { runs } = await loadHeldEvent(competitionId);
-            if (runs.some((run) => run.entrantId === id)) {
-                throw createRefusal('forbidden', `Entrant ${id} has runs and can only be withdrawn`);
+            if (runs.some((run) => run.entrantId === id) || findRecordingId(competitionId)) {
+                throw createRefusal('forbidden', `Entrant ${id} can only be withdrawn once a run has started`);
             }
             await store.deleteRecord('entrant', { id, parentId: competitionId });
         },
