@@ -242,7 +242,7 @@ describe('on ios only', () => {
     });
 
     test('never asks for location', async () => {
-        await createService().requestScanAccess();
+        await createService().requestLocationAccess();
 
         expect(locationState.promptCount).toBe(0);
     });

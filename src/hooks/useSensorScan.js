@@ -6,11 +6,19 @@ import { useObservable } from './useObservable.js';
 /** Requests access and scans while mounted. Returns `{ bluetoothStatus, sensors, locationAccess, hasFailed }`. */
 export function useSensorScan() {
     const { sensors } = useServices();
+    const bluetoothStatus = useObservable(sensors.bluetooth);
+    const isBluetoothReady = bluetoothStatus === 'ready';
 
     useEffect(() => {
-        sensors.requestScanAccess();
+        sensors.requestAccess();
         return sensors.openScan();
     }, [sensors]);
 
-    return { ...useObservable(sensors.scanResults), bluetoothStatus: useObservable(sensors.bluetooth) };
+    useEffect(() => {
+        if (isBluetoothReady) {
+            sensors.requestLocationAccess();
+        }
+    }, [sensors, isBluetoothReady]);
+
+    return { ...useObservable(sensors.scanResults), bluetoothStatus };
 }

@@ -13,6 +13,8 @@ import EmptyState from '../ui/EmptyState.jsx';
 import Figure from '../ui/Figure.jsx';
 import IconTile from '../ui/IconTile.jsx';
 
+const MIN_SHOWN_ERROR_MM = 0.1;
+
 function describeProblem({ problem, diameterMm }, formatter) {
     if (problem === 'interrupted') {
         return {
@@ -40,7 +42,7 @@ export default function CalibrationResult({ result }) {
         return <EmptyState icon="alert-circle-outline" tone="warning" {...describeProblem(result, formatter)} />;
     }
 
-    const errorMm = formatter.formatNumber(result.errorMm, 1, 2);
+    const errorMm = formatter.formatNumber(Math.max(result.errorMm, MIN_SHOWN_ERROR_MM), 1);
     const errorPercent = formatter.formatNumber(result.relativeError * 100, 1);
     return (
         <>

@@ -22,7 +22,7 @@ export default function ScanProblemBanner({ scan: { locationAccess, hasFailed } 
                 icon="location"
                 title="Location access is off"
                 message="Android shows Bluetooth sensors only to apps with precise location. Trotwell never stores or sends your position."
-                onAskAgain={locationAccess === 'denied' ? sensors.requestScanAccess : undefined}
+                onAskAgain={locationAccess === 'denied' ? sensors.requestLocationAccess : undefined}
             />
         );
     }

@@ -6,6 +6,9 @@ function getAppearance(sensor, reading) {
     if (!reading) {
         return { icon: 'radio-outline', tone: 'neutral', subtitle: sensor.note };
     }
+    if (reading.isCadenceOnly) {
+        return { icon: 'swap-horizontal', tone: 'warning', subtitle: 'In cadence mode' };
+    }
     if (reading.status === 'connected') {
         const battery = reading.batteryPercent === null ? '' : ` · battery ${reading.batteryPercent}%`;
         return { icon: 'checkmark', tone: 'success', subtitle: `Connected${battery}` };

@@ -8,6 +8,9 @@ import AppText from '../ui/AppText.jsx';
 import Card from '../ui/Card.jsx';
 import Figure from '../ui/Figure.jsx';
 
+// The card shares the fixed footer, which must leave room for the list.
+const MAX_TEXT_SCALE = 1.3;
+
 /** The live speed of a connected sensor, or its revolution rate while the roller's size is unknown. */
 export default function SpeedCheckCard({ reading, hasDiameter }) {
     const { tones } = useTheme();
@@ -20,8 +23,12 @@ export default function SpeedCheckCard({ reading, hasDiameter }) {
     return (
         <Card style={[styles.card, isTurning && { borderColor: tones.success.border }]}>
             <View style={styles.text} aria-live="polite">
-                <AppText variant="bodyStrong">{isTurning ? 'It’s working' : 'Check the speed'}</AppText>
-                <AppText variant="secondary">{isTurning ? 'The roller is turning at' : 'Give the belt a push'}</AppText>
+                <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                    {isTurning ? 'It’s working' : 'Check the speed'}
+                </AppText>
+                <AppText variant="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                    {isTurning ? 'The roller is turning at' : 'Give the belt a push'}
+                </AppText>
             </View>
             <Figure value={reading.hasPacket ? value : MISSING_VALUE} unit={unit} size="medium" />
         </Card>

@@ -43,7 +43,7 @@ export default function TreadmillForm({ treadmill, pairedSensor, calibration }) 
                     control={form.control}
                     name="nickname"
                     label="Nickname"
-                    placeholder="Garage slatmill"
+                    placeholder="For example, Garage slatmill"
                     autoComplete="off"
                     returnKeyType="next"
                     submitBehavior="submit"

@@ -3,12 +3,27 @@ import { useWatch } from 'react-hook-form';
 
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { getFormDiameterMm } from '../../domain/calibration/formSchemas.js';
+import { UNNAMED_SENSOR } from '../../domain/sensor/pairingList.js';
 import IconButton from '../ui/IconButton.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import RowCard from '../ui/RowCard.jsx';
-import { describePairing } from './describePairing.js';
 
-/** The sensor of `useTreadmillForm`, with the ways to pairing and calibration. */
+function describePairingLink(sensor) {
+    if (sensor.id) {
+        return { icon: 'radio-outline', title: 'Change sensor', subtitle: 'Or check its speed and battery' };
+    }
+    if (sensor.name) {
+        return {
+            icon: 'bluetooth',
+            tone: 'warning',
+            title: 'Pair again',
+            subtitle: `Look for ${sensor.name} on this phone`,
+        };
+    }
+    return { icon: 'bluetooth', title: 'Pair a sensor', subtitle: 'A Bluetooth cycling speed sensor' };
+}
+
+/** The sensor of `useTreadmillForm`, with links to pairing and calibration. */
 export default function TreadmillSensorCard({ form: { control, getValues, setValue, treadmillId } }) {
     const navigation = useNavigation();
     const formatter = useFormatter();
@@ -24,48 +39,39 @@ export default function TreadmillSensorCard({ form: { control, getValues, setVal
         });
     }
 
-    if (!sensor.id) {
-        return (
-            <RowCard>
-                <ListRow
-                    icon="bluetooth"
-                    tone={sensor.name ? 'warning' : 'primary'}
-                    title={sensor.name ? 'Pair again on this phone' : 'Pair a sensor'}
-                    subtitle={sensor.name ? `Look for ${sensor.name}` : 'A Bluetooth cycling speed sensor'}
-                    onPress={openPairing}
-                />
-            </RowCard>
-        );
+    function openCalibration() {
+        navigation.navigate('BeltCalibration', { sensorId: sensor.id, nickname: getValues('nickname').trim() });
     }
 
-    const { icon, tone, label } = describePairing({ sensorId: sensor.id, sensorName: sensor.name });
     return (
         <RowCard>
-            <ListRow
-                icon={icon}
-                tone={tone}
-                title={label}
-                subtitle="Paired with this phone"
-                trailing={
-                    <IconButton
-                        icon="close-circle-outline"
-                        label="Remove sensor"
-                        color="secondaryText"
-                        onPress={() => setValue('sensor', { id: null, name: null }, { shouldDirty: true })}
-                    />
-                }
-            />
-            <ListRow icon="radio-outline" title="Test or change the sensor" onPress={openPairing} />
+            {sensor.id && (
+                <ListRow
+                    icon="bluetooth"
+                    tone="success"
+                    title={sensor.name ?? UNNAMED_SENSOR}
+                    subtitle="Paired with this phone"
+                    trailing={
+                        <IconButton
+                            icon="close-circle-outline"
+                            label="Remove sensor"
+                            color="secondaryText"
+                            onPress={() => setValue('sensor', { id: null, name: null }, { shouldDirty: true })}
+                        />
+                    }
+                />
+            )}
+            <ListRow {...describePairingLink(sensor)} onPress={openPairing} />
             <ListRow
                 icon="sync-outline"
-                title="Calibrate by belt length"
-                subtitle="Finds the roller size for you"
-                onPress={() =>
-                    navigation.navigate('BeltCalibration', {
-                        sensorId: sensor.id,
-                        nickname: getValues('nickname').trim(),
-                    })
+                tone={sensor.id ? 'primary' : 'neutral'}
+                title="Calibrate"
+                subtitle={
+                    sensor.id
+                        ? 'Find the roller size from the belt’s length'
+                        : 'Pair first, and it finds the roller size'
                 }
+                onPress={sensor.id ? openCalibration : undefined}
             />
         </RowCard>
     );

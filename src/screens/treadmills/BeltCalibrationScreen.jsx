@@ -46,6 +46,8 @@ export default function BeltCalibrationScreen({ navigation, route }) {
 
     return (
         <Screen
+            // Each step starts scrolled to the top.
+            key={step}
             title="Calibrate"
             subtitle={nickname}
             footer={

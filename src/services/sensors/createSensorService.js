@@ -29,15 +29,10 @@ export function createSensorService({ sensor, clock, appState }) {
         scanResults: { subscribe: scanner.subscribe, getSnapshot: scanner.getSnapshot },
         requestAccess,
 
-        /** Requests Bluetooth and then location, which Android requires for a scan only. */
-        async requestScanAccess() {
-            const status = await requestAccess();
-            if (status === 'ready' || status === 'off') {
-                await scanner.requestLocationAccess();
-            }
-        },
+        /** Android needs location for a scan only. */
+        requestLocationAccess: scanner.requestLocationAccess,
 
-        /** Fills `scanResults`, once access was requested, until the returned function is called. */
+        /** Fills `scanResults`, once location access was requested, until the returned function is called. */
         openScan: scanner.openScan,
 
         /**
