@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 
-import { getDogRole } from '../../functions/shared/roles.js';
 import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
+import { listReadableDogs } from '../domain/sync/listReadableDogs.js';
 import { useRecords } from './useRecords.js';
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 /** Returns the dogs that the user may read, ordered by name, each with the user's `role`. */
 export function useDogs() {
@@ -14,11 +12,8 @@ export function useDogs() {
     const { records: dogs } = useRecords('dog');
     const { records: shares } = useRecords('share');
 
-    return useMemo(() => {
-        const sharesByDogId = new Map(shares.map((share) => [share.dogId, share]));
-        return dogs
-            .map((dog) => ({ ...dog, role: getDogRole(dog, sharesByDogId.get(dog.id), userId, clock.now()) }))
-            .filter((dog) => dog.role !== null)
-            .sort((left, right) => nameCollator.compare(left.name, right.name));
-    }, [dogs, shares, userId, clock]);
+    return useMemo(
+        () => listReadableDogs({ dogs, shares, userId, nowMillis: clock.now() }),
+        [dogs, shares, userId, clock],
+    );
 }

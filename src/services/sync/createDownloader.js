@@ -72,7 +72,8 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
         onDeleted: () => status.updateSnapshot({ isAccountDeleted: true }),
     });
     const unsubscribes = [
-        subscriptions.subscribe('account', definitions.defineAccountListeners()),
+        subscriptions.subscribe('deletion', definitions.defineDeletionListener()),
+        subscriptions.subscribe('dogList', definitions.defineDogListListeners()),
         ...['dog', 'share', 'competition'].map((type) => store.getCollection(type).subscribe(subscriptions.updateAll)),
         store.outbox.subscribe(subscriptions.updateAll),
     ];

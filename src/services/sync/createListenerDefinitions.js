@@ -25,11 +25,18 @@ export function createListenerDefinitions({ store, remoteDatabase, dogs, competi
     }
 
     return {
-        defineAccountListeners: () => ({
+        // A definition of its own, because the marker makes the rules end every other listener with an error.
+        defineDeletionListener: () => ({
             getSignature: () => userId,
             start({ addListener, onError }) {
                 const marker = { type: 'deletedAccount', id: userId };
                 addListener(() => remoteDatabase.listenToRecord(marker, (exists) => exists && onDeleted(), onError));
+            },
+        }),
+
+        defineDogListListeners: () => ({
+            getSignature: () => userId,
+            start({ addListener, onError }) {
                 addListener(() => remoteDatabase.listenToScope({ type: 'dog' }, onDogsChanged, onError));
                 addListener(() => remoteDatabase.listenToScope({ type: 'share' }, onDogsChanged, onError));
             },
