@@ -23,8 +23,8 @@ export function useStartRecording() {
                     icon: 'arrow-up-circle-outline',
                     title: 'Update Trotwell first',
                     message: 'New recordings need the latest version. Any that are live can still be finished.',
-                    confirmLabel: 'OK',
-                    cancelLabel: null,
+                    confirmLabel: 'Update',
+                    onConfirm: () => navigation.navigate('UpdateRequired'),
                 };
             case 'notPaired':
                 return {

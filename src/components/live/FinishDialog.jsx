@@ -11,6 +11,7 @@ import { formatClock } from '../../utils/formatDuration.js';
 import DogPicker from '../dogs/DogPicker.jsx';
 import Dialog from '../ui/Dialog.jsx';
 import SwitchRow from '../ui/SwitchRow.jsx';
+import TextButton from '../ui/TextButton.jsx';
 
 const SAVE_ERROR_MESSAGE = 'The session couldn’t be saved, and is still here. Free up some space and try again.';
 
@@ -45,20 +46,17 @@ export default function FinishDialog({ recordingId, onClose }) {
                   icon: 'timer-outline',
                   tone: 'warning',
                   title: 'Save this short session?',
-                  message: `It lasted only ${formatCount(savedSec, 'second')}.`,
+                  message: `It lasted only ${formatCount(savedSec, 'second')}. Sessions under ${MIN_SESSION_SEC} seconds are usually false starts.`,
                   confirmLabel: 'Save',
-                  cancelLabel: 'Discard',
-                  onCancel: discard,
               }
             : {
                   icon: 'flag',
                   title: 'Finish this session?',
                   message: `${formatClock(savedSec)} and ${distance.formatWithUnit(recording.distanceM)} will be saved to ${recording.name}’s history.`,
                   confirmLabel: 'Finish',
-                  onCancel: onClose,
               };
     return (
-        <Dialog {...question} isBusy={isSaving} onConfirm={() => save()} onDismiss={onClose}>
+        <Dialog {...question} isBusy={isSaving} onConfirm={() => save()} onCancel={onClose}>
             {finalStandstillSec > 0 && (
                 <SwitchRow
                     title="Leave out the final standstill"
@@ -66,6 +64,9 @@ export default function FinishDialog({ recordingId, onClose }) {
                     value={dropsStandstill}
                     onChange={setDropsStandstill}
                 />
+            )}
+            {savedSec < MIN_SESSION_SEC && (
+                <TextButton label="Discard it" icon="trash-outline" color="danger" onPress={discard} />
             )}
         </Dialog>
     );

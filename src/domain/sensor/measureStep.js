@@ -6,6 +6,9 @@ const WRAP_SEC = 64;
 /** The usual notification interval, and so the longest that an event waits to be reported. */
 export const NOTIFICATION_SEC = 1;
 
+/** Events further apart than this have a rest or a gap between them. At 0.3 m/s a 200 mm roller turns in 2.1 s. */
+export const REST_THRESHOLD_SEC = 2.5;
+
 /** How far an event time may be from the phone's estimate of it in normal delivery. */
 export const MAX_LAG_SEC = 2.5;
 
@@ -39,6 +42,7 @@ export function measureStep(from, to, circumferenceM) {
         intervalSec,
         speedMs: distanceM / intervalSec,
         hasSensorTime: sensorSec !== null,
+        isShort: sensorSec !== null && sensorSec <= REST_THRESHOLD_SEC,
         isPlausible: revolutionCount >= 0 && distanceM <= MAX_PLAUSIBLE_MS * availableSec,
     };
 }
@@ -46,7 +50,7 @@ export function measureStep(from, to, circumferenceM) {
 /** Returns null when no wrap count puts the event between the last standstill and its arrival. */
 function findSensorIntervalSec(from, to) {
     const unwrappedSec = getUnwrappedSec(from, to);
-    const isConsecutive = unwrappedSec <= MAX_LAG_SEC && to.arrivalSec - from.arrivalSec <= MAX_LAG_SEC;
+    const isConsecutive = Math.max(unwrappedSec, to.arrivalSec - from.arrivalSec) <= REST_THRESHOLD_SEC;
     // Rounding down, because an event can be much older than its packet but cannot follow it.
     const wrapCount = isConsecutive
         ? 0

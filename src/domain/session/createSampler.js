@@ -94,7 +94,7 @@ export function createSampler({ initialSamples, maxSampleCount }) {
         getTail,
         isFull,
         getSamples: () => samples,
-        getDistanceM: () => (sampledMm + (isFull() ? 0 : Math.max(0, partialMm))) / MILLIMETRES_PER_METRE,
+        getDistanceM: () => (sampledMm + (isFull() ? 0 : Math.round(partialMm))) / MILLIMETRES_PER_METRE,
         getTopMs: () => topMm / MILLIMETRES_PER_METRE,
     };
 }

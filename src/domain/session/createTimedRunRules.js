@@ -10,13 +10,15 @@ export function createTimedRunRules({ timeline, tracker, sampler, link, duration
 
     const getSilenceSec = () => (link.isConnected ? timeline.getNowSec() - link.silentSinceSec : 0);
 
+    const isBeltStill = () => tracker.isBelowMovingSpeed() || getSilenceSec() > MAX_LAG_SEC;
+
     function isArmedFor(motion) {
         isArmed ||= motion.isAfterRest || motion.distanceM / (motion.endSec - motion.startSec) < MIN_MOVING_MS;
         return isArmed;
     }
 
     function armWhenStill() {
-        isArmed ||= tracker.isBelowMovingSpeed() || getSilenceSec() > MAX_LAG_SEC;
+        isArmed ||= isBeltStill();
     }
 
     function start(startSec) {
@@ -60,8 +62,8 @@ export function createTimedRunRules({ timeline, tracker, sampler, link, duration
         getElapsedSec: () => sampler.getElapsedSec(timeline.getNowSec()),
         getFinalSec: () => durationLimitSec,
         // Until the belt is seen to move, there is nothing for the organizer to wait for.
-        getStatusBeforeStart: () => (!isArmed && tracker.getSpeedMs() > 0 ? 'settling' : 'waiting'),
+        getStatusBeforeStart: () => (!isArmed && !isBeltStill() && tracker.getSpeedMs() > 0 ? 'settling' : 'waiting'),
         getStatus: () => (timeline.getNowSec() >= cutOffSec ? 'closing' : 'recording'),
-        getDetails: () => ({ pauseReason: null, pausedAt: null, isPartial }),
+        getDetails: () => ({ pauseReason: null, pausedAt: null, isPartial, isArmed: isArmed || isBeltStill() }),
     };
 }

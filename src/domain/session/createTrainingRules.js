@@ -76,8 +76,8 @@ export function createTrainingRules({ timeline, tracker, sampler, isRestored }) 
 
     function getDetails() {
         return isAutoPauseDue()
-            ? { pauseReason: 'standstill', pausedAt: timeline.toEpochMillis(getAutoPauseSec()), isPartial: false }
-            : { pauseReason, pausedAt, isPartial: false };
+            ? { pauseReason: 'standstill', pausedAt: timeline.toEpochMillis(getAutoPauseSec()) }
+            : { pauseReason, pausedAt };
     }
 
     return {

@@ -50,6 +50,7 @@ export function createLiveRecording({ header, checkpoint, sensors, clock, checkp
             gait: getGait(state.speedMs ?? 0, header.zones),
             pauseReason: state.pauseReason,
             isSensorLost: state.isSensorLost && outcome === null,
+            isArmed: state.isArmed ?? true,
             isCadenceOnly: state.isCadenceOnly,
         };
     }

@@ -190,7 +190,10 @@ export function createRecordingService(dependencies) {
         /** Stops everything and keeps the checkpoints. Resolves when their writes have ended. */
         dispose() {
             isDisposed = true;
-            recordingsById.forEach((recording) => recording.close('interrupted'));
+            for (const recording of recordingsById.values()) {
+                recording.handleEvent({ type: 'pause' });
+                recording.close('interrupted');
+            }
             backgroundGuard.dispose();
             return checkpoints.waitForWrites();
         },
