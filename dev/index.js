@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { disableNetwork } from 'firebase/firestore';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import firebaseConfig from '../firebase.json';
@@ -49,6 +50,7 @@ globalThis.trotwellDev = {
     adapters,
     simulator,
     navigationRef,
+    disconnect: () => disableNetwork(adapters.firebase.firestore),
     /** The app's services and the open account's, merged as `useServices` returns them. */
     get services() {
         return { ...services, ...services.activeAccount.getSnapshot().accountServices };

@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '../../dev/stack/runCommand.js';
 import { ensureBackend, ensurePreview } from '../../dev/stack/ensureServers.js';
 import { createDriver } from '../../tests/support/browser/createDriver.js';
-import { launchBrowser, openPreview } from '../../tests/support/browser/openPreview.js';
+import { closePreview, launchBrowser, openPreview } from '../../tests/support/browser/openPreview.js';
 import { captureThemes } from './captureThemes.js';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
@@ -50,7 +50,7 @@ async function runScenario(browser, { id, account = 'owner', run, ...pageOptions
         const problemLines = [...new Set(consoleProblems)].map((problem) => `console: ${problem.slice(0, 600)}`);
         throw new Error([error.message, ...problemLines, `Last screen: ${failurePath}`].join('\n'), { cause: error });
     } finally {
-        await page.context().close();
+        await closePreview(page);
     }
 }
 

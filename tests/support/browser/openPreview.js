@@ -69,3 +69,9 @@ export async function openPreview(browser, { width = 390, height = 844, textScal
     }
     return { page, consoleProblems };
 }
+
+/** Closes the Firestore connection first: the emulator keeps serving an abandoned one, which slows every write. */
+export async function closePreview(page) {
+    await page.evaluate(() => globalThis.trotwellDev?.disconnect());
+    await page.context().close();
+}
