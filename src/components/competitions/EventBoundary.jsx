@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useServices } from '../../context/ServicesContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
 import { useCompetitionEvent } from '../../hooks/useCompetitionEvent.js';
 import { useCompetitionSubscription } from '../../hooks/useCompetitionSubscription.js';
 import EmptyState from '../ui/EmptyState.jsx';
@@ -10,8 +12,15 @@ import Screen from '../ui/Screen.jsx';
 /** Follows a competition live and renders `children(event)`, or a screen that says why it cannot. */
 export default function EventBoundary({ competitionId, title, children }) {
     const navigation = useNavigation();
+    const { competitions } = useServices();
     const { status, event, retry } = useCompetitionEvent(competitionId);
     useCompetitionSubscription(competitionId);
+
+    const [leaveCompetition] = useAction(async () => {
+        // No other screen can end an interrupted run of a deleted competition.
+        await competitions.discardRun(competitionId);
+        navigation.popTo('Tabs', { screen: 'Competitions' });
+    });
 
     if (event) {
         return children(event);
@@ -27,7 +36,7 @@ export default function EventBoundary({ competitionId, title, children }) {
                     title="This competition is gone"
                     message="Its organizer has deleted it."
                     actionLabel="All competitions"
-                    onAction={() => navigation.popTo('Tabs', { screen: 'Competitions' })}
+                    onAction={leaveCompetition}
                 />
             )}
         </Screen>

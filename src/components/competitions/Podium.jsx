@@ -17,6 +17,18 @@ const STEPS = [
     { rank: 3, color: 'bronze', height: 46, avatarSize: 48 },
 ];
 
+// The screen's and the card's padding and the gaps between the steps, and the width of one digit of a result.
+const HORIZONTAL_SPACE = 90;
+const DIGIT_WIDTH = 11;
+
+/** False when large text or a long result would overflow its step. The first three are then listed like the rest. */
+export function fitsPodium(ranked, resultFormat, { width, fontScale }) {
+    const stepWidth = (width - HORIZONTAL_SPACE) / STEPS.length;
+    return ranked
+        .slice(0, STEPS.length)
+        .every(({ bestRun }) => resultFormat.formatValue(bestRun).length * DIGIT_WIDTH * fontScale <= stepWidth);
+}
+
 function PodiumStep({ step, standing, resultFormat, onSelect }) {
     const { colors } = useTheme();
     const block = (

@@ -7,8 +7,11 @@ import { useTakeoverConfirmation } from '../../hooks/useTakeoverConfirmation.js'
 import { formatCount } from '../../utils/formatCount.js';
 import Banner from '../ui/Banner.jsx';
 
-function describeLock({ isHeldByOwnAccount, lostAt, withheldRunCount }, formatter, isOnline) {
+function describeLock({ competition, isHeldByOwnAccount, lostAt, withheldRunCount }, formatter, isOnline) {
     const holderText = isHeldByOwnAccount ? 'Another phone on your account' : 'Another organizer’s phone';
+    if (competition.status === 'done' && withheldRunCount === 0) {
+        return `${holderText} finished this competition. Take over to reopen it.`;
+    }
     const sentences = [
         lostAt === null
             ? `${holderText} is running this competition.`

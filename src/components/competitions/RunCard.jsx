@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { formatDiameter } from '../../domain/calibration/rollerSize.js';
-import { formatRunDuration } from '../../domain/competition/competitionText.js';
+import { describePartialRun } from '../../domain/competition/competitionText.js';
 import AppText from '../ui/AppText.jsx';
 import Badge from '../ui/Badge.jsx';
 import Card from '../ui/Card.jsx';
@@ -16,7 +16,7 @@ export default function RunCard({ run, runNumber, competition, isBest, resultFor
     const isVoid = Boolean(run.voidReason);
     const details = [
         resultFormat.formatOtherFigure(run),
-        run.activeSec < competition.runSec && `only ${formatRunDuration(run.activeSec)} measured`,
+        describePartialRun(run, competition.runSec),
         run.rollerDiameterMm !== competition.rollerDiameterMm &&
             `${formatDiameter(run.rollerDiameterMm, formatter)} roller`,
     ];

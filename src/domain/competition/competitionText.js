@@ -59,3 +59,8 @@ export function describeEntrant({ className, dogId, isWithdrawn }, runCount = 0)
     ];
     return details.filter(Boolean).join(' · ');
 }
+
+/** Says how much of `run` was measured when its sensor was lost. Returns null for a complete run. */
+export function describePartialRun(run, runSec) {
+    return run.activeSec < runSec ? `Sensor lost after ${formatRunDuration(run.activeSec)}` : null;
+}

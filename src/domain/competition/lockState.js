@@ -13,7 +13,7 @@ export function getLockState(competition, lock, device) {
     };
 }
 
-/** True for a run that ended on this device after `lostAt`. The server refuses it until the device holds the lock again. */
+/** True for a run saved on this device after `lostAt`. The server refuses it until the device has the lock again. */
 export function isRunWithheld(run, lostAt) {
-    return lostAt !== null && run.syncState !== 'synced' && run.at + run.activeSec * 1000 >= lostAt;
+    return lostAt !== null && run.syncState !== 'synced' && run.updatedAt >= lostAt;
 }

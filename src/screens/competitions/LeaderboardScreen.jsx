@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import CardList from '../../components/competitions/CardList.jsx';
 import EventBoundary from '../../components/competitions/EventBoundary.jsx';
-import Podium from '../../components/competitions/Podium.jsx';
+import Podium, { fitsPodium } from '../../components/competitions/Podium.jsx';
 import ReadOnlyBanner from '../../components/competitions/ReadOnlyBanner.jsx';
 import StandingRow from '../../components/competitions/StandingRow.jsx';
 import PdfButtons from '../../components/export/PdfButtons.jsx';
@@ -31,6 +32,8 @@ function Leaderboard({ event }) {
     const classOptions = listClassNames(event.entrants).map((name) => ({ value: name, label: name }));
     const { ranked, unranked } = className ? rankClass(event, className) : event.ranking;
     const resultFormat = createResultFormat(formatter, event);
+    const dimensions = useWindowDimensions();
+    const hasPodium = ranked.length > 0 && fitsPodium(ranked, resultFormat, dimensions);
     const openRuns = (entrant) => navigation.navigate('EntrantRuns', { competitionId, entrantId: entrant.id });
 
     const header = (
@@ -45,15 +48,14 @@ function Leaderboard({ event }) {
                     isScrollable
                 />
             )}
-            {ranked.length > 0 ? (
-                <Podium ranked={ranked} resultFormat={resultFormat} onSelect={openRuns} />
-            ) : (
+            {hasPodium && <Podium ranked={ranked} resultFormat={resultFormat} onSelect={openRuns} />}
+            {ranked.length === 0 && (
                 <EmptyState icon="podium-outline" title="No results yet" message="The podium fills as the dogs run." />
             )}
         </>
     );
     const rankedGroup = {
-        items: ranked.slice(PODIUM_SIZE),
+        items: hasPodium ? ranked.slice(PODIUM_SIZE) : ranked,
         renderRow: (standing) => (
             <StandingRow standing={standing} resultFormat={resultFormat} onPress={() => openRuns(standing.entrant)} />
         ),

@@ -1,6 +1,7 @@
 import { formatDiameter } from '../../domain/calibration/rollerSize.js';
 import {
     describeMissingResult,
+    describePartialRun,
     formatOrdinal,
     formatRunDuration,
     METRIC_LABELS,
@@ -14,68 +15,63 @@ import { createFigureSection, createTitleSection } from '../export/pdf/pdfSectio
 import { createTableSection } from '../export/pdf/pdfTable.js';
 import { renderPdfDocument } from '../export/pdf/renderPdfDocument.js';
 
-function createHeaderSection({ competition, entrants, runs }, formatter, nowMillis) {
-    const { name, date, runSec, metric, status } = competition;
-    const diameters = [...new Set(runs.map((run) => run.rollerDiameterMm))];
-    const diameterText = diameters.map((diameterMm) => formatDiameter(diameterMm, formatter)).join(' and ');
-    const printedAtText = `${formatter.formatDate(nowMillis)}, ${formatter.formatTime(nowMillis)}`;
-    return createTitleSection({
-        title: name,
-        details: [
-            `${formatter.formatDate(date)} · ${formatCount(entrants.length, 'dog')} · ${formatCount(runs.length, 'run')}` +
-                ` · ${status === 'done' ? 'Final results' : `Provisional results at ${printedAtText}`}`,
-            `${METRIC_LABELS[metric]} in ${formatRunDuration(runSec)} from the first step, on a ${diameterText} roller.` +
-                ' Each dog’s best run counts, and a tie goes to the earlier run.',
-        ],
-    });
+const DOG_COLUMN = { header: 'Dog', weight: 5, isEmphasized: true, getCell: ({ entrant }) => entrant.displayName };
+const CLASS_COLUMN = { header: 'Class', weight: 3, getCell: ({ entrant }) => entrant.className ?? '' };
+
+/** A column's `getCell(item)` gives its text for each of `items`. A column without any text is left out. */
+function createTable({ heading, columns, items, getNote }) {
+    const shownColumns = columns.filter((column) => items.some(column.getCell));
+    const rows = items.map((item) => ({
+        cells: shownColumns.map((column) => column.getCell(item)),
+        note: getNote?.(item),
+    }));
+    return createTableSection({ heading, columns: shownColumns, rows });
 }
 
-function createPodiumSection(ranked, resultFormat) {
+function createHeaderSection({ event: { competition, entrants, runs }, formatter }, nowMillis) {
+    const { name, date, runSec, metric, status } = competition;
+    const diametersMm = [...new Set(runs.map((run) => run.rollerDiameterMm))];
+    const diameterText = diametersMm.map((diameterMm) => formatDiameter(diameterMm, formatter)).join(' and ');
+    const printedAtText = `${formatter.formatDate(nowMillis)}, ${formatter.formatTime(nowMillis)}`;
+    const facts = [
+        formatter.formatDate(date),
+        formatCount(entrants.length, 'dog'),
+        formatCount(runs.length, 'run'),
+        status === 'done' ? 'Final results' : `Provisional results as of ${printedAtText}`,
+    ];
+    const rules = [
+        `${METRIC_LABELS[metric]} in ${formatRunDuration(runSec)} from the first step.`,
+        'Each dog’s best run counts, and a tie goes to the earlier run.',
+        `Roller: ${diameterText}.`,
+    ];
+    return createTitleSection({ title: name, details: [facts.join(' · '), rules.join(' ')] });
+}
+
+function createPodiumSection({ event, resultFormat }) {
     return createFigureSection({
-        figures: ranked.slice(0, PODIUM_SIZE).map(({ rank, entrant, bestRun }) => ({
+        figures: event.ranking.ranked.slice(0, PODIUM_SIZE).map(({ rank, entrant, bestRun }) => ({
             value: `${formatOrdinal(rank)} · ${entrant.displayName}`,
             label: [resultFormat.formatWithUnit(bestRun), entrant.className].filter(Boolean).join(' · '),
         })),
     });
 }
 
-/** `columns` that lack a `header` are left out. `getCell(item)` gives a column's text for each of `items`. */
-function createTable({ heading, columns, items }) {
-    const shownColumns = columns.filter((column) => column.header);
-    const rows = items.map((item) => ({ cells: shownColumns.map((column) => column.getCell(item)) }));
-    return createTableSection({ heading, columns: shownColumns, rows });
-}
+function createRankingTable({ event, formatter, resultFormat }, className) {
+    const { metric, runSec } = event.competition;
+    const { unit, formatValue } = resultFormat;
+    const formatOtherRuns = ({ runs, bestRun }) =>
+        runs
+            .filter((run) => run !== bestRun)
+            .map((run) => (run.voidReason ? 'void' : formatValue(run)))
+            .join(' · ');
+    const formatResult = ({ bestRun, isTied }) => `${isTied ? 'tie · ' : ''}${formatValue(bestRun)}`;
 
-function createEntrantColumns(hasClassColumn) {
-    return [
-        { header: 'Dog', weight: 5, isEmphasized: true, getCell: ({ entrant }) => entrant.displayName },
-        { header: hasClassColumn && 'Class', weight: 3, getCell: ({ entrant }) => entrant.className ?? '' },
-    ];
-}
-
-/** Returns `{ fileName, html }` of the results of `event`, which has at least one ranked entrant. */
-export function createLeaderboardPdf({ event, formatter, nowMillis }) {
-    const { competition, entrants, ranking } = event;
-    const { metric } = competition;
-    const classNames = listClassNames(entrants);
-    const hasClasses = classNames.length > 0;
-    const resultFormat = createResultFormat(formatter, event);
-
-    function createRankingTable(heading, ranked, hasClassColumn) {
-        const columns = [
+    return createTable({
+        heading: className ? `Class: ${className}` : 'Overall',
+        columns: [
             { header: 'Place', weight: 1.3, isEmphasized: true, getCell: ({ rank }) => String(rank) },
-            ...createEntrantColumns(hasClassColumn),
-            {
-                header: 'Other runs',
-                unit: resultFormat.unit,
-                weight: 3.6,
-                isNumeric: true,
-                getCell: ({ runs: entrantRuns, bestRun }) =>
-                    entrantRuns
-                        .filter((run) => run !== bestRun)
-                        .map((run) => (run.voidReason ? 'void' : resultFormat.formatValue(run)))
-                        .join(' · '),
-            },
+            ...(className ? [DOG_COLUMN] : [DOG_COLUMN, CLASS_COLUMN]),
+            { header: 'Other runs', unit, weight: 3.6, isNumeric: true, getCell: formatOtherRuns },
             {
                 header: 'Ran at',
                 weight: 2,
@@ -84,53 +80,55 @@ export function createLeaderboardPdf({ event, formatter, nowMillis }) {
             },
             {
                 header: METRIC_LABELS[metric],
-                unit: resultFormat.unit,
+                unit,
                 weight: 2.6,
                 isNumeric: true,
                 isEmphasized: true,
-                getCell: ({ bestRun, isTied }) => `${isTied ? 'tie · ' : ''}${resultFormat.formatValue(bestRun)}`,
+                getCell: formatResult,
             },
-        ];
-        return createTable({ heading, columns, items: ranked });
-    }
+        ],
+        items: rankClass(event, className).ranked,
+        getNote: ({ bestRun }) => describePartialRun(bestRun, runSec),
+    });
+}
 
-    const voidedRuns = [...ranking.ranked, ...ranking.unranked].flatMap((standing) =>
-        standing.runs.filter((run) => run.voidReason).map((run) => ({ entrant: standing.entrant, run })),
-    );
-    const sections = [
-        createHeaderSection(event, formatter, nowMillis),
-        createPodiumSection(ranking.ranked, resultFormat),
-        createRankingTable('Overall', ranking.ranked, hasClasses),
-        ...classNames.map((className) =>
-            createRankingTable(`Class: ${className}`, rankClass(event, className).ranked, false),
+function createUnrankedTable({ event }) {
+    return createTable({
+        heading: 'Without a result',
+        columns: [DOG_COLUMN, CLASS_COLUMN, { header: 'Status', weight: 4, getCell: describeMissingResult }],
+        items: event.ranking.unranked,
+    });
+}
+
+function createVoidedRunTable({ event: { ranking }, formatter, resultFormat }) {
+    return createTable({
+        heading: 'Voided runs',
+        columns: [
+            DOG_COLUMN,
+            { header: 'Ran at', weight: 2, getCell: ({ run }) => formatter.formatTime(run.at) },
+            { header: 'Measured', weight: 2.6, getCell: ({ run }) => resultFormat.formatWithUnit(run) },
+            { header: 'Reason', weight: 8, getCell: ({ run }) => run.voidReason },
+        ],
+        items: [...ranking.ranked, ...ranking.unranked].flatMap(({ entrant, runs }) =>
+            runs.filter((run) => run.voidReason).map((run) => ({ entrant, run })),
         ),
-        createTable({
-            heading: 'Without a result',
-            columns: [
-                ...createEntrantColumns(hasClasses),
-                { header: 'Status', weight: 4, getCell: describeMissingResult },
-            ],
-            items: ranking.unranked,
-        }),
-        createTable({
-            heading: 'Voided runs',
-            columns: [
-                ...createEntrantColumns(false),
-                { header: 'Ran at', weight: 2, getCell: ({ run }) => formatter.formatTime(run.at) },
-                { header: 'Measured', weight: 2.6, getCell: ({ run }) => resultFormat.formatWithUnit(run) },
-                { header: 'Reason', weight: 8, getCell: ({ run }) => run.voidReason },
-            ],
-            items: voidedRuns,
-        }),
+    });
+}
+
+/** Returns `{ fileName, html }` of the results of `event`, which has at least one ranked entrant. */
+export function createLeaderboardPdf({ event, formatter, nowMillis }) {
+    const { name, date } = event.competition;
+    const context = { event, formatter, resultFormat: createResultFormat(formatter, event) };
+    const sections = [
+        createHeaderSection(context, nowMillis),
+        createPodiumSection(context),
+        ...[null, ...listClassNames(event.entrants)].map((className) => createRankingTable(context, className)),
+        createUnrankedTable(context),
+        createVoidedRunTable(context),
     ];
 
     return {
-        fileName: createFileName({
-            title: competition.name,
-            kind: 'results',
-            date: competition.date,
-            extension: 'pdf',
-        }),
-        html: renderPdfDocument({ title: `${competition.name} · Results`, sections }),
+        fileName: createFileName({ title: name, kind: 'results', date, extension: 'pdf' }),
+        html: renderPdfDocument({ title: `${name} · Results`, sections }),
     };
 }

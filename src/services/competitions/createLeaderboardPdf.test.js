@@ -70,3 +70,7 @@ test("escapes the user's text", () => {
 
     expect(html).not.toContain(markup);
 });
+
+test('notes a ranked run that was only partly measured', () => {
+    expect(renderText({ rows: [['juno', 200, { activeSec: 41 }]] })).toContain('Sensor lost after 41 s');
+});

@@ -3,6 +3,11 @@ import { getEventTreadmill } from '../../domain/competition/eventTreadmill.js';
 import { encodeSamples } from '../../domain/session/sampleCodec.js';
 import { createRefusal } from './createEventLoader.js';
 
+// The recorder pads a partial run to runSec. Without the padding, activeSec tells the results how much was measured.
+function removeUnmeasuredSamples(samples) {
+    return samples.slice(0, samples.findLastIndex((sample) => sample > 0) + 1);
+}
+
 export function createRunActions({ store, recording, clock, loadEvent, loadHeldEvent }) {
     /** Resolves to the dog when this user may record it, else to null: the run then has no session. */
     async function findRecordableDog(dogId) {
@@ -48,9 +53,10 @@ export function createRunActions({ store, recording, clock, loadEvent, loadHeldE
     }
 
     // The recording service calls this again after a kill, so every write in it is idempotent.
-    async function saveTimedRun({ id, context, treadmill, startedAt, samples, summary, session }) {
+    async function saveTimedRun({ id, context, treadmill, startedAt, samples, summary, isPartial, session }) {
         const { competitionId, entrantId } = context;
         const { rollerDiameterMm } = treadmill;
+        const runSamples = isPartial ? removeUnmeasuredSamples(samples) : samples;
         const event = await loadEvent(competitionId);
         if (event?.isHolder && event.competition.status === 'draft') {
             await store.saveRecord('competition', { id: competitionId }, { status: 'running', rollerDiameterMm });
@@ -66,9 +72,9 @@ export function createRunActions({ store, recording, clock, loadEvent, loadHeldE
                     at: startedAt,
                     distanceM: summary.distanceM,
                     topMs: summary.topMs,
-                    activeSec: summary.activeSec,
+                    activeSec: runSamples.length,
                     rollerDiameterMm,
-                    samples: encodeSamples(samples),
+                    samples: encodeSamples(runSamples),
                 },
             );
         }
