@@ -126,9 +126,15 @@ export const scenarios = [
     {
         name: 'viewer',
         account: 'vet',
-        async run({ seed, navigate, capture }) {
+        async run({ seed, navigate, evaluate, capture }) {
             await navigate('DogProfile', { dogId: seed.dogs.juno.id });
             await capture('dog-profile-viewer');
+
+            await evaluate(({ services }) => {
+                services.store.loadSessions = () => Promise.reject(new Error('The storage read failed'));
+            });
+            await navigate('DogReport', { dogId: seed.dogs.juno.id });
+            await capture('report-error');
         },
     },
     {
@@ -146,6 +152,8 @@ export const scenarios = [
             await capture('dog-profile-large-text', { height: 1900 });
             await navigate('DogReport', { dogId });
             await capture('report-large-text', { height: 1200 });
+            await navigate('DogEditor', { dogId });
+            await capture('dog-editor-large-text', { height: 1000 });
         },
     },
 ];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCenteredFrame, getCropRect, MAX_ZOOM, panFrame, zoomFrame } from './photoFrame.js';
 

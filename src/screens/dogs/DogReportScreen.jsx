@@ -59,7 +59,7 @@ function DogReport({ dog }) {
         <Screen
             title={TITLE}
             subtitle={dog.name}
-            footer={<PdfButtons createPdf={() => exportDogReport(exportOptions)} isDisabled={status === 'error'} />}
+            footer={status !== 'error' && <PdfButtons createPdf={() => exportDogReport(exportOptions)} />}
         >
             <SyncBanner />
             <ShareScopeBanner dog={dog} />

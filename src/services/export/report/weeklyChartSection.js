@@ -10,18 +10,27 @@ const SHORT_DATE_WIDTH_PX = 50;
 const FULL_DATE_WIDTH_PX = 84;
 const MAX_SHORT_DATE_WEEK_COUNT = 26;
 
-function getBarPaint({ goalM, isGoalMet, isPartial }) {
-    if (isPartial && !isGoalMet) return `fill="white" stroke="${PDF_COLORS.chart}" stroke-width="1.5"`;
-    return `fill="${isGoalMet || goalM === null ? PDF_COLORS.chart : PDF_COLORS.chartMuted}"`;
+const PAINT_BY_BAR_STYLE = {
+    solid: `fill="${PDF_COLORS.chart}"`,
+    pale: `fill="${PDF_COLORS.chartMuted}"`,
+    outline: `fill="white" stroke="${PDF_COLORS.chart}" stroke-width="1.5"`,
+};
+
+function getBarStyle({ goalM, isGoalMet, isPartial }) {
+    if (isGoalMet) return 'solid';
+    if (isPartial) return 'outline';
+    return goalM === null ? 'solid' : 'pale';
 }
 
 function describeLegend(weeks, distance) {
     const goalM = weeks.at(-1).goalM;
+    const barStyles = weeks.filter((week) => week.distanceM > 0).map(getBarStyle);
     return [
-        `${distance.symbol} per week, from Monday`,
+        `${distance.symbol} per week`,
         weeks.some((week) => week.goalM !== null) &&
-            `dashed line: goal${goalM === null ? '' : ` (${distance.formatWithUnit(goalM, 0, 1)})`}`,
-        weeks.some((week) => week.isPartial && !week.isGoalMet && week.distanceM > 0) && 'outline: part of a week',
+            `dashed: goal${goalM === null ? '' : ` (${distance.formatWithUnit(goalM, 0, 1)})`}`,
+        barStyles.includes('pale') && 'pale: below goal',
+        barStyles.includes('outline') && 'outline: partial week',
     ]
         .filter(Boolean)
         .join(' · ');
@@ -38,7 +47,7 @@ export function createWeeklyChartSection(weeks, formatter) {
         if (week.distanceM === 0) return '';
         const [x, y] = [getCenterX(index), getY(distance.fromSi(week.distanceM))];
         const size = `width="${barWidthPx}" height="${baselineY - y}" rx="${barWidthPx / 8}"`;
-        return `<rect x="${x - barWidthPx / 2}" y="${y}" ${size} ${getBarPaint(week)}/>`;
+        return `<rect x="${x - barWidthPx / 2}" y="${y}" ${size} ${PAINT_BY_BAR_STYLE[getBarStyle(week)]}/>`;
     }
 
     function renderGoalLine({ getY }) {
