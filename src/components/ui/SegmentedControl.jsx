@@ -43,7 +43,13 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.tile + 1, backgroundColor: colors.input },
+        track: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            padding: 3,
+            borderRadius: RADIUS.tile + 1,
+            backgroundColor: colors.input,
+        },
         segment: {
             flexGrow: 1,
             flexShrink: 1,
