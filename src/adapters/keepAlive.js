@@ -6,6 +6,7 @@ import { createSerialQueue } from '../utils/createSerialQueue.js';
 
 const TASK_NAME = 'recording-keep-alive';
 const ANDROID_13_API_LEVEL = 33;
+const NOTIFICATION_PERMISSION = PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS;
 
 const LOCATION_OPTIONS = {
     accuracy: Location.Accuracy.Lowest,
@@ -31,21 +32,27 @@ function toPermissionStatus({ granted, status, canAskAgain }) {
     return canAskAgain ? 'denied' : 'blocked';
 }
 
+// The service also runs without this permission, but its notification is then hidden.
+async function isNotificationPermissionMissing() {
+    return Platform.Version >= ANDROID_13_API_LEVEL && !(await PermissionsAndroid.check(NOTIFICATION_PERMISSION));
+}
+
+/** Stays 'undetermined' while the notification prompt is due, since pairing may have obtained location alone. */
 async function getPermission() {
-    return toPermissionStatus(await Location.getForegroundPermissionsAsync());
+    const permission = toPermissionStatus(await Location.getForegroundPermissionsAsync());
+    return permission === 'granted' && (await isNotificationPermissionMissing()) ? 'undetermined' : permission;
 }
 
 async function requestPermission() {
     const permission = toPermissionStatus(await Location.requestForegroundPermissionsAsync());
-    // The service also runs without this permission, but its notification is then hidden.
-    if (permission === 'granted' && Platform.Version >= ANDROID_13_API_LEVEL) {
-        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    if (permission === 'granted' && (await isNotificationPermissionMissing())) {
+        await PermissionsAndroid.request(NOTIFICATION_PERMISSION);
     }
     return permission;
 }
 
 async function startService() {
-    if ((await getPermission()) !== 'granted') {
+    if (!(await Location.getForegroundPermissionsAsync()).granted) {
         return 'permission-missing';
     }
     if (!(await Location.hasServicesEnabledAsync())) {

@@ -13,6 +13,7 @@ const definedTaskCount = defineTask.mock.calls.length;
 beforeEach(() => {
     jest.restoreAllMocks();
     jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
     setPlatform('android', 34);
     resetLocationState({ accuracy: 'coarse' });
 });
@@ -75,6 +76,15 @@ test.each([
 
     expect(await createKeepAlive().requestPermission()).toBe('granted');
     expect(PermissionsAndroid.request).toHaveBeenCalledTimes(count);
+});
+
+test.each([
+    [false, 'undetermined'],
+    [true, 'granted'],
+])('with location granted and notifications %s, reports %s', async (hasNotifications, expectedPermission) => {
+    PermissionsAndroid.check.mockResolvedValue(hasNotifications);
+
+    expect(await createKeepAlive().getPermission()).toBe(expectedPermission);
 });
 
 test('uses no location on iOS', async () => {

@@ -12,9 +12,10 @@ export function useBeltCalibration(sensorId) {
     const revolutionCount = count ? reading.revolutionCount - count.startReading.revolutionCount : 0;
     const isInterrupted = count !== null && reading.dropCount > count.startReading.dropCount;
     const result = finishedResult ?? (isInterrupted ? { problem: 'interrupted' } : null);
+    const activeStep = count ? 'counting' : 'setup';
 
     return {
-        step: result ? 'result' : count ? 'counting' : 'setup',
+        step: result ? 'result' : activeStep,
         reading,
         // The count is exact only at rest: in motion, it is up to one notification behind.
         isSettled: reading.hasPacket && !reading.isCadenceOnly && reading.speedMs === 0,

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork.js';
-import { addTreadmill } from '../support/fixtures.js';
+import { addDog, addTreadmill } from '../support/fixtures.js';
 import { press, typeText, waitForRoute } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
 
@@ -143,6 +143,20 @@ describe('pairing', () => {
         await waitFor(() => expect(getPairings(app)).toEqual({ event: NEW_SENSOR.id }));
         expect(getTreadmills(app)).toEqual([]);
     });
+});
+
+test("the picker's last row leads to the list", async () => {
+    await renderOfflineApp({
+        async setUp(context) {
+            await addDog(context);
+            await addTreadmill(context);
+        },
+    });
+
+    await press(/^Treadmill:/);
+    await press('All treadmills');
+
+    expect(await screen.findByRole('button', { name: 'Garage slatmill, 50 mm roller, SPD-20417' })).toBeVisible();
 });
 
 describe('editor', () => {

@@ -25,7 +25,7 @@ export default function BluetoothBanner() {
                     icon="bluetooth"
                     title="Bluetooth access is off"
                     message="Trotwell needs it to read the sensor. Allow Bluetooth (“Nearby devices” on Android) in the settings."
-                    onAskAgain={status === 'denied' ? sensors.requestAccess : undefined}
+                    onAllow={status === 'denied' ? sensors.requestAccess : undefined}
                 />
             );
         case 'unsupported':

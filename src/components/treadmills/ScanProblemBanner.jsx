@@ -11,7 +11,7 @@ export default function ScanProblemBanner({ scan: { locationAccess, hasFailed } 
             <SettingsBanner
                 icon="location"
                 title="Location is off"
-                message="Android hides Bluetooth sensors while it is. Trotwell never stores or sends your position."
+                message="Android can hide Bluetooth sensors until it is on. Trotwell never stores or sends your position."
                 settingsPage="location"
             />
         );
@@ -21,8 +21,8 @@ export default function ScanProblemBanner({ scan: { locationAccess, hasFailed } 
             <SettingsBanner
                 icon="location"
                 title="Location access is off"
-                message="Android shows Bluetooth sensors only to apps with precise location. Trotwell never stores or sends your position."
-                onAskAgain={locationAccess === 'denied' ? sensors.requestLocationAccess : undefined}
+                message="Android can hide Bluetooth sensors from apps without precise location. Trotwell never stores or sends your position."
+                onAllow={locationAccess === 'denied' ? sensors.requestLocationAccess : undefined}
             />
         );
     }

@@ -6,8 +6,8 @@ import { useAction } from '../../hooks/useAction.js';
 import Banner from '../ui/Banner.jsx';
 import TextButton from '../ui/TextButton.jsx';
 
-/** A banner that opens the system's `settingsPage`, and with `onAskAgain` also offers the prompt again. */
-export default function SettingsBanner({ settingsPage, onAskAgain, ...bannerProps }) {
+/** A banner that opens the system's `settingsPage`, and with `onAllow` also offers the system's prompt. */
+export default function SettingsBanner({ settingsPage, onAllow, ...bannerProps }) {
     const { systemSettings } = useAdapters();
     const [openSettings] = useAction(
         () => systemSettings.open(settingsPage),
@@ -17,8 +17,8 @@ export default function SettingsBanner({ settingsPage, onAskAgain, ...bannerProp
     return (
         <Banner {...bannerProps}>
             <View style={styles.actions}>
+                {onAllow && <TextButton label="Allow" onPress={onAllow} />}
                 <TextButton label="Open settings" onPress={openSettings} />
-                {onAskAgain && <TextButton label="Ask again" onPress={onAskAgain} />}
             </View>
         </Banner>
     );

@@ -9,7 +9,7 @@ const MISSED_REFRESH_LIMIT = 15;
  * Sensors are `{ id, name, rssi }` in discovery order, so that rows do not move under a finger.
  */
 export function createScanner({ sensor, clock, appState, getSensorIds }) {
-    const state = createObservable({ sensors: [], locationAccess: null, hasFailed: false });
+    const state = createObservable({ sensors: [], locationAccess: 'granted', hasFailed: false });
     const resultsById = new Map();
     const users = new Set();
     let cancelRefresh = () => {};
@@ -68,11 +68,10 @@ export function createScanner({ sensor, clock, appState, getSensorIds }) {
         publishResults();
     }
 
+    /** Missing location access does not rule out a scan, since Android 12 can allow one without it. */
     function updateScan() {
         const canScan =
             sensor.bluetooth.getSnapshot() === 'ready' &&
-            // A refusal does not rule out a scan, since Android 12 can allow one without location.
-            state.getSnapshot().locationAccess !== null &&
             appState.getSnapshot().isActive &&
             // A running scan makes connection attempts fail on many Android phones.
             getSensorIds('connecting').length === 0;
@@ -87,15 +86,15 @@ export function createScanner({ sensor, clock, appState, getSensorIds }) {
 
     function setLocationAccess(locationAccess) {
         // A scan started without access stays silent after it is granted.
-        if (locationAccess !== state.getSnapshot().locationAccess) {
+        if (locationAccess === 'granted' && state.getSnapshot().locationAccess !== 'granted') {
             scan.stop();
-            state.updateSnapshot({ locationAccess });
         }
+        state.updateSnapshot({ locationAccess });
         updateScan();
     }
 
     async function refreshLocationAccess() {
-        if (users.size > 0 && state.getSnapshot().locationAccess !== null) {
+        if (users.size > 0) {
             setLocationAccess(await sensor.getLocationAccess());
         }
     }
@@ -115,6 +114,7 @@ export function createScanner({ sensor, clock, appState, getSensorIds }) {
         }
         users.add(user);
         updateScan();
+        refreshLocationAccess();
 
         return function closeScan() {
             if (users.delete(user) && users.size === 0) {

@@ -29,10 +29,10 @@ export function createSensorService({ sensor, clock, appState }) {
         scanResults: { subscribe: scanner.subscribe, getSnapshot: scanner.getSnapshot },
         requestAccess,
 
-        /** Android needs location for a scan only. */
+        /** Android can require location for a scan. It is requested only after the user has read why. */
         requestLocationAccess: scanner.requestLocationAccess,
 
-        /** Fills `scanResults`, once location access was requested, until the returned function is called. */
+        /** Fills `scanResults` while Bluetooth is ready, until the returned function is called. */
         openScan: scanner.openScan,
 
         /**

@@ -24,7 +24,6 @@ async function setUpScanner({ locationAccess = 'granted' } = {}) {
 
     const sensors = createSensorService({ sensor, clock, appState });
     await sensors.requestAccess();
-    await sensors.requestLocationAccess();
     const getResults = () => sensors.scanResults.getSnapshot().sensors;
     return { clock, appState, sensor, simulated, sensors, scans, getResults };
 }
@@ -170,6 +169,7 @@ test('restarts the scan when location was switched on in the settings', async ()
         locationAccess: 'off',
     });
     sensors.openScan();
+    await clock.advanceAsync(1000);
 
     appState.setActive(false);
     sensor.setLocationAccess('granted');
@@ -178,4 +178,26 @@ test('restarts the scan when location was switched on in the settings', async ()
 
     expect(sensors.scanResults.getSnapshot().locationAccess).toBe('granted');
     expect(getResults()).toHaveLength(1);
+});
+
+test('reports missing location access without prompting for it', async () => {
+    const { clock, sensor, sensors } = await setUpScanner({ locationAccess: 'denied' });
+    sensor.requestLocationAccess = jest.fn();
+
+    sensors.openScan();
+    await clock.advanceAsync(1000);
+
+    expect(sensors.scanResults.getSnapshot().locationAccess).toBe('denied');
+    expect(sensor.requestLocationAccess).not.toHaveBeenCalled();
+});
+
+test('starts a new scan when the location prompt is accepted', async () => {
+    const { clock, sensor, sensors, scans } = await setUpScanner({ locationAccess: 'denied' });
+    sensors.openScan();
+    await clock.advanceAsync(7000);
+
+    sensor.setLocationAccess('granted');
+    await sensors.requestLocationAccess();
+
+    expect(scans.map((scan) => scan.isRunning)).toEqual([false, true]);
 });
