@@ -14,14 +14,14 @@ export const FONTS = {
 
 /** Gradient pairs behind a white initial. */
 export const AVATAR_GRADIENTS = [
+    ['#a16207', '#bf8420'],
     ['#6d28d9', '#9061f0'],
-    ['#0e7490', '#2f8ba6'],
-    ['#be185d', '#d6457f'],
+    ['#475569', '#6b7b92'],
     ['#3f6f0c', '#62902c'],
     ['#c2410c', '#dc6428'],
     ['#1d4ed8', '#4679ea'],
-    ['#a21caf', '#bd4bc8'],
-    ['#0f766e', '#2a948a'],
+    ['#be185d', '#d6457f'],
+    ['#0e7490', '#2f8ba6'],
 ];
 
 /** Appends `opacity`, from 0 to 1, to a #rrggbb colour. */
