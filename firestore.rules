@@ -24,6 +24,7 @@ service cloud.firestore {
 
         // Values
 
+        // A callable accepts only such ids, so another id would keep a dog's owner from deleting a member's record.
         function isId(value) {
             return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
         }
@@ -103,12 +104,17 @@ service cloud.firestore {
         }
 
         function isRecordWrite(fields) {
-            return request.resource.data.deletedAt == null && hasExactFields(fields) && isNotDeleted() && isLatestWrite();
+            return request.resource.data.deletedAt == null
+                && hasExactFields(fields)
+                && isNotDeleted()
+                && isLatestWrite();
         }
 
         // A deletion wins over an edit with a later updatedAt, so the order of upload does not matter.
         function isTombstoneWrite(fields) {
-            return request.resource.data.deletedAt is timestamp && hasExactFields(fields) && (isNotDeleted() || isReplay());
+            return request.resource.data.deletedAt is timestamp
+                && hasExactFields(fields)
+                && (isNotDeleted() || isReplay());
         }
 
         function isOwnedThrough(field) {
@@ -155,7 +161,8 @@ service cloud.firestore {
                 }
 
                 allow read: if isUser(userId);
-                allow create, update: if isUser(userId) && (isValidWorkout(request.resource.data) || isTombstoneWrite([]));
+                allow create, update: if isUser(userId)
+                    && (isValidWorkout(request.resource.data) || isTombstoneWrite([]));
             }
         }
 
@@ -244,6 +251,7 @@ service cloud.firestore {
                 allow read: if canRead();
                 allow create, update: if isOwnedThrough('createdBy')
                     && canEdit()
+                    && isId(weightEntryId)
                     && request.resource.data.dogId == dogId
                     && (isValidWeightEntry(request.resource.data) || isTombstoneWrite(['dogId', 'createdBy']));
             }
@@ -257,6 +265,7 @@ service cloud.firestore {
                 allow read: if canRead();
                 allow create, update: if isOwnedThrough('createdBy')
                     && canRecord()
+                    && isId(workoutId)
                     && request.resource.data.dogId == dogId
                     && (isValidDogWorkout(request.resource.data) || isTombstoneWrite(['dogId', 'createdBy']));
             }
@@ -316,10 +325,12 @@ service cloud.firestore {
                     && (ownsDog() || (hasShare(['coowner', 'trainer', 'viewer']) && isVisibleToMember()));
                 allow create, update: if isOwnedThrough('recordedBy')
                     && canRecord()
+                    && isId(sessionId)
                     && request.resource.data.dogId == dogId
                     && request.resource.data.startedAt is timestamp
                     && keepsField('startedAt')
-                    && (isValidSession(request.resource.data) || isTombstoneWrite(['dogId', 'recordedBy', 'startedAt']));
+                    && (isValidSession(request.resource.data)
+                        || isTombstoneWrite(['dogId', 'recordedBy', 'startedAt']));
             }
         }
 
@@ -398,7 +409,9 @@ service cloud.firestore {
             allow get: if isSignedIn()
                 && (resource == null || resource.data.ownerId == request.auth.uid || isLockMember());
             allow list: if isUser(resource.data.ownerId);
-            allow create: if isOwnedThrough('ownerId') && isId(competitionId) && isValidCompetition(request.resource.data);
+            allow create: if isOwnedThrough('ownerId')
+                && isId(competitionId)
+                && isValidCompetition(request.resource.data);
             allow update: if isOwnedThrough('ownerId')
                 && isValidCompetition(request.resource.data)
                 && keepsFormatAfterDraft()
@@ -421,6 +434,7 @@ service cloud.firestore {
 
                 allow read: if canReadCompetition();
                 allow create, update: if isUser(getCompetition().ownerId)
+                    && isId(entrantId)
                     && request.resource.data.competitionId == competitionId
                     && heldLockAtUpdate()
                     && (isValidEntrant(request.resource.data) || isTombstoneWrite(['competitionId', 'deviceId']));
@@ -446,6 +460,7 @@ service cloud.firestore {
 
                 allow read: if canReadCompetition();
                 allow create, update: if isOwnedThrough('recordedBy')
+                    && isId(runId)
                     && heldLockAtUpdate()
                     && isValidRun(request.resource.data)
                     && changesOnly(['voidReason', 'deviceId']);

@@ -3,9 +3,9 @@ export const SHARE_ROLES = ['coowner', 'trainer', 'viewer'];
 export const ROLE_LABELS = { owner: 'Owner', coowner: 'Co-owner', trainer: 'Trainer', viewer: 'Viewer' };
 
 export const ROLE_DESCRIPTIONS = {
-    coowner: 'Can record sessions and edit the profile.',
-    trainer: 'Can record sessions, but not edit the profile.',
-    viewer: 'Can see the profile and sessions, but change nothing.',
+    coowner: 'Can view, record and edit.',
+    trainer: 'Can view and record sessions.',
+    viewer: 'Can view, but change nothing.',
 };
 
 const ROLES_BY_PERMISSION = {

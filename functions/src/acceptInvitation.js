@@ -10,12 +10,11 @@ import { pickShareTerms } from './support/shareTerms.js';
 const requestShape = { invitationId: idSchema };
 
 // Accepting deletes the invitation, so a retry is recognized by the share that it created.
-async function findAcceptedDogId(transaction, invitationId, userId) {
-    const { docs } = await transaction.get(
-        queryByField('shares', 'userId', userId)
-            .where('invitationId', '==', invitationId)
-            .where('status', '==', 'active'),
-    );
+async function findAcceptedDogId(invitationId, userId) {
+    const { docs } = await queryByField('shares', 'userId', userId)
+        .where('invitationId', '==', invitationId)
+        .where('status', '==', 'active')
+        .get();
     if (docs.length === 0) {
         throw createRefusal('not-found', `Invitation ${invitationId} does not exist for the caller's email`);
     }
@@ -30,7 +29,7 @@ export const acceptInvitation = defineCallable({ requestShape }, ({ invitationId
         const reference = database.doc(`invitations/${invitationId}`);
         const invitation = await readRecord(transaction, reference);
         if (!invitation || invitation.invitedEmail !== caller.email) {
-            return { dogId: await findAcceptedDogId(transaction, invitationId, userId) };
+            return { dogId: await findAcceptedDogId(invitationId, userId) };
         }
         if (hasExpired(invitation, Date.now())) {
             throw createRefusal('expired', `Invitation ${invitationId} expired on ${invitation.expiresOn}`);

@@ -40,7 +40,7 @@ function leaveCompetition(lockReference, userId) {
         if (!lock) {
             return;
         }
-        const codes = await transaction.get(queryByField('continueCodes', 'createdBy', userId));
+        const codes = await queryByField('continueCodes', 'createdBy', userId).get();
         const issuedCurrentCode = codes.docs.some(({ id }) => id === lock.continueCode);
         const keyPrefix = getHolderKey(userId, '');
         const changes = {

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { createHash } from 'node:crypto';
 import { string } from 'yup';
 
 import { isShareActive } from '../shared/roles.js';
@@ -9,7 +8,7 @@ import { mailSecrets, sendMail } from './mail/sendMail.js';
 import { createRefusal } from './support/createRefusal.js';
 import { database, queryByField, readRecord, toDocument, toRecord } from './support/database.js';
 import { defineCallable, requireVerifiedEmail } from './support/defineCallable.js';
-import { requireDogPermission } from './support/dogAccess.js';
+import { getInvitationReference, requireDogPermission } from './support/dogAccess.js';
 import { checkRateLimit } from './support/rateLimits.js';
 import { resolveShareTerms, shareTermsShape } from './support/shareTerms.js';
 
@@ -17,20 +16,11 @@ const INVITATIONS_PER_DAY = 50;
 
 const requestShape = { dogId: idSchema, email: string().required(), ...shareTermsShape };
 
-// The id is deterministic, so inviting an address again replaces its invitation and resends the mail.
-function getInvitationReference(dogId, invitedEmail) {
-    return database
-        .collection('invitations')
-        .doc(createHash('sha256').update(`${dogId} ${invitedEmail}`).digest('hex'));
-}
-
-async function requireNewMember(transaction, dogId, invitedEmail, owner) {
+async function requireNewMember(dogId, invitedEmail, owner) {
     if (invitedEmail === owner.email) {
         throw createRefusal('already-owner', "email is the owner's own address");
     }
-    const shares = await transaction.get(
-        queryByField('shares', 'dogId', dogId).where('invitedEmail', '==', invitedEmail),
-    );
+    const shares = await queryByField('shares', 'dogId', dogId).where('invitedEmail', '==', invitedEmail).get();
     if (shares.docs.some((snapshot) => isShareActive(toRecord(snapshot), Date.now()))) {
         throw createRefusal('already-member', `email already has an active share of dog ${dogId}`);
     }
@@ -39,7 +29,7 @@ async function requireNewMember(transaction, dogId, invitedEmail, owner) {
 function saveInvitation(reference, { dogId, invitedEmail, ...terms }, owner) {
     return database.runTransaction(async (transaction) => {
         const { dog } = await requireDogPermission(transaction, dogId, owner.userId, 'manage');
-        await requireNewMember(transaction, dogId, invitedEmail, owner);
+        await requireNewMember(dogId, invitedEmail, owner);
         const countUse = await checkRateLimit(transaction, {
             id: `invitations_${owner.userId}`,
             userId: owner.userId,

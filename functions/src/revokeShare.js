@@ -1,7 +1,7 @@
 import { idSchema } from '../shared/schemas/fields.js';
-import { database, queryByField, readRecord, toDocument } from './support/database.js';
+import { database, readRecord, toDocument } from './support/database.js';
 import { defineCallable } from './support/defineCallable.js';
-import { getShareReference, requireDogPermission } from './support/dogAccess.js';
+import { getInvitationReference, getShareReference, requireDogPermission } from './support/dogAccess.js';
 
 const requestShape = { dogId: idSchema, userId: idSchema };
 
@@ -17,10 +17,7 @@ export const revokeShare = defineCallable({ requestShape }, ({ dogId, userId }, 
             return;
         }
         // A member whose share expired can have a new invitation, which would restore the access.
-        const invitations = await transaction.get(
-            queryByField('invitations', 'dogId', dogId).where('invitedEmail', '==', share.invitedEmail),
-        );
-        invitations.docs.forEach(({ ref }) => transaction.delete(ref));
+        transaction.delete(getInvitationReference(dogId, share.invitedEmail));
         transaction.update(reference, toDocument({ status: 'revoked', ownerEmail: null, updatedAt: Date.now() }));
     }),
 );

@@ -1,4 +1,4 @@
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { encodeDocument } from '../../src/services/sync/firestoreDocuments.js';
 import { buildStoredRecord } from '../support/buildStoredRecord.js';
@@ -12,6 +12,8 @@ const TOMBSTONE = { ownerId: null, updatedAt: expect.any(Number), deletedAt: exp
 let account;
 
 beforeAll(async () => {
+    // The SDK logs every refused write.
+    setLogLevel('silent');
     account = await seedFullAccount();
     await account.user.call('deleteAccount');
 });

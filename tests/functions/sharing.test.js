@@ -311,6 +311,15 @@ describe('revokeShare', () => {
         expect(await getOutcome(revokeShare())).toBe('ok');
     });
 
+    test("withdraws an expired member's new invitation", async () => {
+        await shareDog();
+        await seedDocuments({ [`shares/${dogId}_${invitee.userId}`]: { expiresAt: STORED_AT } });
+        await inviteToDog(owner, dogId, invitee.email);
+        await revokeShare();
+
+        expect(await listInvitations()).toEqual([]);
+    });
+
     test('allows a new invitation afterwards', async () => {
         await shareDog();
         await revokeShare();

@@ -216,3 +216,12 @@ test.each([
 ])('the rules refuse a %s with %j', async (type, overrides) => {
     expect((await checkNewRecord(type, overrides)).rules).toBe(false);
 });
+
+test.each(['dog', 'weightEntry', 'dogWorkout', 'session', 'competition', 'entrant', 'run'])(
+    'the rules refuse a %s whose id no callable would accept',
+    async (type) => {
+        const { owner, path, record } = await seedParents(type);
+
+        expect(await isAllowed(putRecord(owner, `${path} copy`, record))).toBe(false);
+    },
+);

@@ -61,6 +61,9 @@ async function writeInBatches(query, addWrite) {
     let snapshots;
     do {
         snapshots = (await query.select().limit(BATCH_SIZE).get()).docs;
+        if (snapshots.length === 0) {
+            return;
+        }
         const batch = database.batch();
         snapshots.forEach(({ ref }) => addWrite(batch, ref));
         await batch.commit();

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { getDogRole, getShareId, hasPermission } from '../../shared/roles.js';
 import { createRefusal } from './createRefusal.js';
 import { database, readRecord } from './database.js';
@@ -9,6 +11,12 @@ export function getDogReference(dogId) {
 
 export function getShareReference(dogId, userId) {
     return database.doc(`shares/${getShareId(dogId, userId)}`);
+}
+
+/** The id is deterministic, so a dog has at most one invitation for an address. */
+export function getInvitationReference(dogId, invitedEmail) {
+    const id = createHash('sha256').update(`${dogId} ${invitedEmail}`).digest('hex');
+    return database.doc(`invitations/${id}`);
 }
 
 /** Resolves `{ dog, hideBeforeAt }` if the role of `userId` has `permission`, and throws a refusal otherwise. */

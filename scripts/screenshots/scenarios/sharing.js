@@ -48,6 +48,27 @@ export const scenarios = [
         },
     },
     {
+        name: 'leave',
+        async run({ seed, navigate, press, capture }) {
+            await navigate('DogProfile', { dogId: seed.dogs.pip.id });
+            await press('Leave');
+            await capture('sharing-leave');
+        },
+    },
+    {
+        name: 'unreachable',
+        async run({ seed, navigate, capture, waitForText, evaluate, setOnline }) {
+            await evaluate(({ services }) => {
+                services.sharing.subscribeToMembers = (dogId, { onError }) => onError();
+            });
+            await navigate('Sharing', { dogId: seed.dogs.juno.id });
+            await waitForText('couldn’t be reached');
+            await capture('sharing-error');
+            await setOnline(false);
+            await capture('sharing-offline');
+        },
+    },
+    {
         name: 'handover',
         async run({ seed, navigate, press, fill, capture, waitForText, goBack, evaluate }) {
             const dogId = seed.dogs.bruno.id;

@@ -66,12 +66,7 @@ export default function AccessLists({ dog, ownerEmail }) {
             <ConnectionBanner action="Sharing" />
             <SectionHeader title="Members" />
             <RowCard>
-                <ListRow
-                    leading={<Avatar name={ownerEmail} />}
-                    title="You"
-                    subtitle={ownerEmail}
-                    trailing={<RoleBadge role="owner" />}
-                />
+                <ListRow leading={<Avatar name={ownerEmail} />} title="You" trailing={<RoleBadge role="owner" />} />
                 {shares.records.map((share) => (
                     <MemberRow key={share.id} member={share} onPress={() => openEditor({ share })} />
                 ))}

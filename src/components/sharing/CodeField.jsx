@@ -30,16 +30,9 @@ export default function CodeField({ control, name, ...inputProps }) {
             autoCorrect={false}
             spellCheck={false}
             returnKeyType="go"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             inputStyle={styles.input}
-            trailing={
-                <TextButton
-                    label="Paste"
-                    accessibilityLabel="Paste code"
-                    icon="clipboard-outline"
-                    onPress={pasteCode}
-                />
-            }
+            trailing={<TextButton label="Paste" accessibilityLabel="Paste code" onPress={pasteCode} />}
             {...inputProps}
         />
     );

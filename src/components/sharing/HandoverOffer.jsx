@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { CODE_LIFETIME_HOURS } from '../../../functions/shared/codes.js';
-import { useDialog } from '../../context/DialogContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { describeSharingError } from '../../domain/sharing/sharingErrors.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import Button from '../ui/Button.jsx';
 import EmptyState from '../ui/EmptyState.jsx';
@@ -17,7 +17,6 @@ import ConnectionBanner from './ConnectionBanner.jsx';
 
 export default function HandoverOffer({ dog }) {
     const { sharing } = useServices();
-    const { confirm } = useDialog();
     const isOnline = useIsOnline();
     const [handover, setHandover] = useState(null);
 
@@ -26,18 +25,19 @@ export default function HandoverOffer({ dog }) {
         describeSharingError,
     );
 
-    const [replaceCode, isReplacing] = useAction(async () => {
-        const isConfirmed = await confirm({
+    const [replaceCode, isReplacing] = useConfirmedAction(
+        {
             icon: 'refresh',
             tone: 'warning',
             title: 'Replace this code?',
             message: 'It stops working at once, for anyone you’ve sent it to.',
             confirmLabel: 'Replace',
-        });
-        if (isConfirmed) {
+        },
+        async () => {
             setHandover(await sharing.createHandover(dog.id, handover.code));
-        }
-    }, describeSharingError);
+        },
+        describeSharingError,
+    );
 
     return (
         <Screen
@@ -66,7 +66,7 @@ export default function HandoverOffer({ dog }) {
             ) : (
                 <EmptyState
                     icon="swap-horizontal"
-                    title={`Give ${dog.name}’s profile to a new owner`}
+                    title={`A new owner for ${dog.name}`}
                     message={`You get a code that works once, for ${CODE_LIFETIME_HOURS} hours.`}
                 />
             )}
@@ -74,7 +74,7 @@ export default function HandoverOffer({ dog }) {
                 <ListRow
                     icon="key"
                     title="They enter the code"
-                    subtitle="Under Dogs, Claim a dog. Whoever enters it first becomes the owner."
+                    subtitle="Whoever enters it first under Dogs, Claim a dog becomes the owner."
                 />
                 <ListRow
                     icon="paw"
@@ -86,7 +86,7 @@ export default function HandoverOffer({ dog }) {
                     icon="people"
                     tone="warning"
                     title="You stay on as co-owner"
-                    subtitle="You can still record and edit, or leave at any time."
+                    subtitle="You can still record and edit, or leave."
                 />
             </RowCard>
             {handover && (

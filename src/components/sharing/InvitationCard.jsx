@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../../functions/shared/roles.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAdapters } from '../../context/AdaptersContext.jsx';
-import { useDialog } from '../../context/DialogContext.jsx';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { describeShareTerms } from '../../domain/sharing/describeShareTerms.js';
 import { describeInvitationError } from '../../domain/sharing/sharingErrors.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import AppText from '../ui/AppText.jsx';
 import Avatar from '../ui/Avatar.jsx';
 import Button from '../ui/Button.jsx';
@@ -21,7 +21,6 @@ export default function InvitationCard({ invitation }) {
     const { clock } = useAdapters();
     const { sharing } = useServices();
     const formatter = useFormatter();
-    const { confirm } = useDialog();
     const { showToast } = useToast();
     const { id, dogName, ownerEmail, role } = invitation;
 
@@ -30,18 +29,19 @@ export default function InvitationCard({ invitation }) {
         showToast({ message: `${dogName} is now in your dogs.`, tone: 'success' });
     }, describeInvitationError);
 
-    const [declineInvitation, isDeclining] = useAction(async () => {
-        const isConfirmed = await confirm({
+    const [declineInvitation, isDeclining] = useConfirmedAction(
+        {
             icon: 'mail-outline',
             tone: 'danger',
             title: 'Decline this invitation?',
             message: `To see ${dogName} later, you’ll need a new one from the owner.`,
             confirmLabel: 'Decline',
-        });
-        if (isConfirmed) {
+        },
+        async () => {
             await sharing.deleteInvitation(id);
-        }
-    }, describeInvitationError);
+        },
+        describeInvitationError,
+    );
 
     return (
         <Card isFeature>

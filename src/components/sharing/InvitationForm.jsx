@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { invitationSchema } from '../../../functions/shared/schemas/sharing.js';
-import { useDialog } from '../../context/DialogContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { describeSharingError } from '../../domain/sharing/sharingErrors.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useEditorForm } from '../../hooks/useEditorForm.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSendInvitation } from '../../hooks/useSendInvitation.js';
@@ -23,7 +22,6 @@ const NEW_INVITATION = { invitedEmail: '', role: 'viewer', expiresOn: null, hide
 export default function InvitationForm({ dog, invitation }) {
     const navigation = useNavigation();
     const { sharing } = useServices();
-    const { confirm } = useDialog();
     const { showToast } = useToast();
     const isOnline = useIsOnline();
     const sendInvitation = useSendInvitation(dog.id);
@@ -36,21 +34,22 @@ export default function InvitationForm({ dog, invitation }) {
         getErrorMessage: describeSharingError,
     });
 
-    const [withdrawInvitation, isWithdrawing] = useAction(async () => {
-        const isConfirmed = await confirm({
+    const [withdrawInvitation, isWithdrawing] = useConfirmedAction(
+        {
             icon: 'mail-outline',
             tone: 'danger',
             title: 'Withdraw this invitation?',
             message: `${invitedEmail} will no longer be able to accept it.`,
             confirmLabel: 'Withdraw',
-        });
-        if (isConfirmed) {
+        },
+        async () => {
             await sharing.deleteInvitation(invitation.id);
             showToast({ message: 'Invitation withdrawn.', tone: 'success' });
             allowLeave();
             navigation.goBack();
-        }
-    }, describeSharingError);
+        },
+        describeSharingError,
+    );
 
     return (
         <Screen

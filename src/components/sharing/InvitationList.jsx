@@ -15,7 +15,14 @@ import SectionHeader from '../ui/SectionHeader.jsx';
 import InvitationCard from './InvitationCard.jsx';
 
 function VerificationPrompt({ email }) {
+    const { auth } = useServices();
     const [isExpanded, setIsExpanded] = useState(false);
+
+    function expandPrompt() {
+        setIsExpanded(true);
+        // The link may have been opened already. If this check fails, the card's own button repeats it.
+        auth.refreshUser().catch(() => {});
+    }
 
     if (isExpanded) {
         return (
@@ -33,7 +40,7 @@ function VerificationPrompt({ email }) {
                 icon="mail-unread"
                 title="Expecting an invitation?"
                 subtitle="Verify your email to see it"
-                onPress={() => setIsExpanded(true)}
+                onPress={expandPrompt}
             />
         </RowCard>
     );

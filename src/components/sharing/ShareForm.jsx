@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { hasExpired } from '../../../functions/shared/roles.js';
 import { shareTermsSchema } from '../../../functions/shared/schemas/sharing.js';
 import { useAdapters } from '../../context/AdaptersContext.jsx';
-import { useDialog } from '../../context/DialogContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { describeSharingError } from '../../domain/sharing/sharingErrors.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useEditorForm } from '../../hooks/useEditorForm.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import Button from '../ui/Button.jsx';
@@ -21,7 +20,6 @@ export default function ShareForm({ dog, share }) {
     const navigation = useNavigation();
     const { clock } = useAdapters();
     const { sharing } = useServices();
-    const { confirm } = useDialog();
     const { showToast } = useToast();
     const isOnline = useIsOnline();
     const { userId, invitedEmail, role, expiresOn, hideBefore } = share;
@@ -33,21 +31,22 @@ export default function ShareForm({ dog, share }) {
         getErrorMessage: describeSharingError,
     });
 
-    const [revokeShare, isRevoking] = useAction(async () => {
-        const isConfirmed = await confirm({
+    const [revokeShare, isRevoking] = useConfirmedAction(
+        {
             icon: 'person-remove-outline',
             tone: 'danger',
             title: 'Revoke access?',
-            message: `${invitedEmail} will no longer see ${dog.name}, and the sessions they recorded stay.`,
+            message: `${invitedEmail} will no longer see ${dog.name}, but anything they recorded stays.`,
             confirmLabel: 'Revoke',
-        });
-        if (isConfirmed) {
+        },
+        async () => {
             await sharing.revokeShare(dog.id, userId);
             showToast({ message: 'Access revoked.', tone: 'success' });
             allowLeave();
             navigation.goBack();
-        }
-    }, describeSharingError);
+        },
+        describeSharingError,
+    );
 
     return (
         <Screen

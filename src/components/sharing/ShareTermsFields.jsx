@@ -20,7 +20,7 @@ export default function ShareTermsFields({ control }) {
                     name="expiresOn"
                     label="Last day of access"
                     placeholder="No end date"
-                    hint="Access ends at midnight at the end of this day, in your time zone."
+                    hint="Includes this day, until midnight your time."
                     minimumDate={todayDate}
                     isOptional
                 />
@@ -29,7 +29,7 @@ export default function ShareTermsFields({ control }) {
                     name="hideBefore"
                     label="Hide sessions before"
                     placeholder="Show all sessions"
-                    hint="Earlier sessions stay out of their history, charts and exports."
+                    hint="Also keeps them out of charts and exports."
                     isOptional
                 />
             </Card>

@@ -7,5 +7,5 @@ export function describeShareTerms(terms, formatter, nowMillis) {
         return `Access ended ${formatter.formatDate(expiresOn)}`;
     }
     const sessions = hideBefore ? `Sessions from ${formatter.formatDate(hideBefore)}` : 'All sessions';
-    return `${sessions} · ${expiresOn ? `until ${formatter.formatDate(expiresOn)}` : 'no end date'}`;
+    return expiresOn ? `${sessions} · until ${formatter.formatDate(expiresOn)}` : sessions;
 }

@@ -48,13 +48,13 @@ export default function ClaimDogScreen({ navigation }) {
                     icon="paw"
                     tone="success"
                     title="You become the owner"
-                    subtitle="The profile comes with its sessions, weights and goals."
+                    subtitle="With all sessions, weights and goals."
                 />
                 <ListRow
                     icon="people"
                     tone="warning"
                     title="They stay on as co-owner"
-                    subtitle="You can change or revoke that under Sharing."
+                    subtitle="You can change that under Sharing."
                 />
             </RowCard>
         </Screen>

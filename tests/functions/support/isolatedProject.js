@@ -1,4 +1,4 @@
-import './adminEnvironment.js';
+import '../../support/adminEnvironment.js';
 
 import { randomUUID } from 'node:crypto';
 
