@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
 import { createObservable } from '../utils/createObservable.js';
 import { useObservable } from './useObservable.js';
@@ -11,7 +12,10 @@ export function useRecordingObservable(recordingId) {
     return useMemo(() => recording.getRecording(recordingId) ?? NO_RECORDING, [recording, recordingId]);
 }
 
-/** Returns a recording's snapshot, or null for an unknown id, and renders again when it changes. */
+/** Returns a recording's snapshot, or null for an unknown id, and renders again when it changes in the foreground. */
 export function useRecording(recordingId) {
-    return useObservable(useRecordingObservable(recordingId));
+    const { subscribe, getSnapshot } = useRecordingObservable(recordingId);
+    const { isActive } = useObservable(useAdapters().appState);
+    // Packets keep arriving for hours with the screen off, and drawing them would only drain the battery.
+    return useSyncExternalStore(isActive ? subscribe : NO_RECORDING.subscribe, getSnapshot);
 }

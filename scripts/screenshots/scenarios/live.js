@@ -97,7 +97,7 @@ export const scenarios = [
             const { sensorId } = seed.treadmills.garage;
             await evaluate(({ adapters }) => adapters.keepAlive.setPermission('undetermined'));
             await press('Start session');
-            await waitForText('Keep recording with the screen off');
+            await waitForText('Record with the screen off');
             await capture('live-background-permission');
             await press('Not now');
             await setSpeed(sensorId, 1.57);

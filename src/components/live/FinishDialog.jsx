@@ -60,7 +60,7 @@ export default function FinishDialog({ recordingId, onClose }) {
             {finalStandstillSec > 0 && (
                 <SwitchRow
                     title="Leave out the final standstill"
-                    subtitle={`No movement was measured in the last ${formatClock(finalStandstillSec)}.`}
+                    subtitle={`The last ${formatClock(finalStandstillSec)}, with no movement`}
                     value={dropsStandstill}
                     onChange={setDropsStandstill}
                 />

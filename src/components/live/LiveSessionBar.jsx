@@ -20,17 +20,6 @@ export default function LiveSessionBar() {
     const { recording } = useServices();
     const { sessionIds, timedRunIds, hasRestoreError } = useObservable(recording);
 
-    if (hasRestoreError) {
-        return (
-            <Bar
-                icon="warning"
-                tone="danger"
-                title="Couldn’t check for unfinished sessions"
-                subtitle="Tap to try again"
-                onPress={recording.retryRestore}
-            />
-        );
-    }
     if (sessionIds.length > 1) {
         return (
             <Bar
@@ -43,7 +32,21 @@ export default function LiveSessionBar() {
         );
     }
     const recordingId = sessionIds[0] ?? timedRunIds[0];
-    return recordingId ? <RecordingBar recordingId={recordingId} /> : null;
+    if (recordingId) {
+        return <RecordingBar recordingId={recordingId} />;
+    }
+    if (hasRestoreError) {
+        return (
+            <Bar
+                icon="warning"
+                tone="danger"
+                title="Couldn’t check for unfinished sessions"
+                subtitle="Tap to try again"
+                onPress={recording.retryRestore}
+            />
+        );
+    }
+    return null;
 }
 
 function RecordingBar({ recordingId }) {

@@ -12,6 +12,7 @@ import RecentSpeedChart from './RecentSpeedChart.jsx';
 import RecordingNotices from './RecordingNotices.jsx';
 import SensorStatusLine from './SensorStatusLine.jsx';
 import SpeedGauge from './SpeedGauge.jsx';
+import WaitingHint from './WaitingHint.jsx';
 
 const MAX_GAUGE_WIDTH = 400;
 const GAUGE_WIDTH_PER_WINDOW_HEIGHT = 0.43;
@@ -42,7 +43,11 @@ function LiveSessionCard({ recordingId, isCurrent }) {
             <DogAccessBanner dog={recording.dog} />
             <RecordingNotices recording={recording} />
             {recording.workout && <WorkoutStepCard recordingId={recordingId} />}
-            <RecentSpeedChart samples={samples} sampleCount={samples.length} zones={recording.zones} />
+            {recording.status === 'waiting' ? (
+                <WaitingHint name={recording.name} />
+            ) : (
+                <RecentSpeedChart samples={samples} sampleCount={samples.length} zones={recording.zones} />
+            )}
             <SensorStatusLine recording={recording} />
         </ScrollView>
     );

@@ -1,16 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useRecording } from '../../hooks/useRecording.js';
 import { useSessionExit } from '../../hooks/useSessionExit.js';
+import IconButton from '../ui/IconButton.jsx';
 import TextButton from '../ui/TextButton.jsx';
 import PageDots from './PageDots.jsx';
 import SessionControls from './SessionControls.jsx';
+
+// Below these sizes, in units of the text size, labelled links and tall buttons would crowd out the figures.
+const MIN_WIDTH_FOR_LABELS = 290;
+const MIN_HEIGHT_FOR_LARGE_BUTTONS = 660;
 
 export default function LiveSessionFooter({ recordingIds, currentId, onAdd, onFinish }) {
     const navigation = useNavigation();
     const recording = useRecording(currentId);
     const { confirmDiscard } = useSessionExit();
+    const { width, height, fontScale } = useWindowDimensions();
+    const LinkButton = width / fontScale >= MIN_WIDTH_FOR_LABELS ? TextButton : IconButton;
     const isDiscardable = recording.elapsedSec > 0 && recording.status !== 'finished';
 
     return (
@@ -23,10 +30,10 @@ export default function LiveSessionFooter({ recordingIds, currentId, onAdd, onFi
                         onPress={() => navigation.navigate('LiveOverview', undefined, { pop: true })}
                     />
                 ) : (
-                    <TextButton label="Add another dog" icon="add" onPress={onAdd} />
+                    <LinkButton label="Add another dog" icon="add" color="link" onPress={onAdd} />
                 )}
                 {isDiscardable && (
-                    <TextButton
+                    <LinkButton
                         label="Discard"
                         icon="trash-outline"
                         color="secondaryText"
@@ -34,7 +41,11 @@ export default function LiveSessionFooter({ recordingIds, currentId, onAdd, onFi
                     />
                 )}
             </View>
-            <SessionControls recording={recording} isLarge onFinish={onFinish} />
+            <SessionControls
+                recording={recording}
+                isLarge={height / fontScale >= MIN_HEIGHT_FOR_LARGE_BUTTONS}
+                onFinish={onFinish}
+            />
         </>
     );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useOpenRecording } from '../../hooks/useOpenRecording.js';
@@ -14,10 +14,14 @@ import Touchable from '../ui/Touchable.jsx';
 import { describeActivity, listNotices } from './describeRecording.js';
 import SessionControls from './SessionControls.jsx';
 
+// With less room for the names, the badge moves to a line of its own.
+const MIN_NAMES_WIDTH = 84;
+
 function OverviewCard({ recordingId, onFinish }) {
     const recording = useRecording(recordingId);
     const openRecording = useOpenRecording();
     const { speed, distance } = useFormatter();
+    const { fontScale } = useWindowDimensions();
     const { name, dog, treadmill, status, speedMs, elapsedSec, distanceM } = recording;
     const activity = describeActivity(recording);
     const [notice] = listNotices(recording);
@@ -38,7 +42,7 @@ function OverviewCard({ recordingId, onFinish }) {
             >
                 <View style={styles.header}>
                     <DogAvatar dog={dog} />
-                    <View style={styles.names}>
+                    <View style={[styles.names, { minWidth: MIN_NAMES_WIDTH * fontScale }]}>
                         <AppText variant="bodyStrong" numberOfLines={1}>
                             {name}
                         </AppText>
@@ -82,7 +86,7 @@ export default memo(OverviewCard);
 const styles = StyleSheet.create({
     card: { padding: SPACING.lg },
     summary: { gap: SPACING.md },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
     names: { flex: 1 },
     figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
     speed: { flexGrow: 1, minWidth: 110 },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { FONTS } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
@@ -13,18 +13,23 @@ import GaugeScale from './GaugeScale.jsx';
 const MAX_INTERVAL_COUNT = 6;
 const SPEED_FONT_SIZE = 62;
 const SPEED_TOP = 136;
-// A longer label at the large size would cover the ends of the scale.
-const MAX_LARGE_LABEL_LENGTH = 10;
+const GAIT_OVERLAP = 40;
+// The width between the ends of the scale, and that of one character of a large and of a small badge.
+const OPENING_WIDTH = 160;
+const CHARACTER_WIDTH = { large: 15, small: 7 };
 
 /** A recording's live speed on its gait zones. The scale reaches twice the trot limit, or the top speed. */
 export default function SpeedGauge({ recording, width }) {
     const { speed } = useFormatter();
+    const { fontScale } = useWindowDimensions();
     const { speedMs, topMs, zones, gait, status } = recording;
     const ticks = getAxisTicks(0, speed.fromSi(Math.max(2 * zones.trotMaxMs, topMs)), MAX_INTERVAL_COUNT);
     const maxSpeed = ticks.at(-1);
     const scale = width / GAUGE_WIDTH;
     const fontSize = SPEED_FONT_SIZE * scale;
     const gaitBadge = describeGait(recording);
+    const fitsOpening = (size) => gaitBadge.label.length * CHARACTER_WIDTH[size] * fontScale <= OPENING_WIDTH * scale;
+    const gaitMargin = fitsOpening('small') ? -GAIT_OVERLAP * scale : 0;
     const spokenSpeed = speedMs === null ? 'not available' : speed.formatWithUnit(speedMs, 2);
 
     return (
@@ -44,7 +49,9 @@ export default function SpeedGauge({ recording, width }) {
                     {speed.symbol}
                 </AppText>
             </View>
-            <Badge {...gaitBadge} isLarge={gaitBadge.label.length <= MAX_LARGE_LABEL_LENGTH} style={styles.gait} />
+            <View style={[styles.gait, { marginTop: gaitMargin, minHeight: GAIT_OVERLAP * scale }]}>
+                <Badge {...gaitBadge} isLarge={fitsOpening('large')} />
+            </View>
         </View>
     );
 }
@@ -53,5 +60,5 @@ const styles = StyleSheet.create({
     gauge: { alignSelf: 'center', alignItems: 'center' },
     readout: { position: 'absolute', alignItems: 'center' },
     speed: { fontFamily: FONTS.display, fontVariant: ['tabular-nums'] },
-    gait: { position: 'absolute', bottom: 0 },
+    gait: { justifyContent: 'flex-end' },
 });

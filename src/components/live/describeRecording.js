@@ -64,7 +64,8 @@ function describeSensorProblem(recording) {
         return {
             ...problem,
             title: 'The sensor is in cadence mode',
-            message: 'Switch it to speed mode. On most sensors, take the battery out and put it back in.',
+            message:
+                'Switch it to speed mode. On most sensors, take the battery out and put it back; on some, use the maker’s app.',
         };
     }
     if (isBeforeFirstStep(recording) && connectionStatus === 'unreachable') {

@@ -154,7 +154,13 @@ describe('pauses', () => {
         expectUnbrokenWalk(session, 35);
     });
 
-    test('credits nothing from a gap that spans a pause', () => {
+    test('a gap at an even pace keeps the part that was outside the pause', () => {
+        const trace = insertEvents(dropLink(simulateWalk(120), 30, 100), [80, 'pause'], [110, 'resume']);
+
+        expectUnbrokenWalk(replayTrace(trace), 90);
+    });
+
+    test('credits nothing from any other gap that spans a pause', () => {
         const trace = simulateTrace([rest(5), move(20, WALK_MS), rest(10), move(20, 5), rest(20)]);
 
         const session = replayTrace(insertEvents(dropLink(trace, 27, 70), [30, 'pause'], [60, 'resume']));

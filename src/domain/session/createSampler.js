@@ -2,6 +2,8 @@ import { MILLIMETRES_PER_METRE } from './summarizeSamples.js';
 
 // Motion that overlaps a pause for longer than one notification is a gap: its distance may belong to the pause.
 const MAX_PAUSE_OVERLAP_SEC = 2.5;
+// A gap whose mean speed is this close to the speed before it was run at an even pace, so it can be divided by time.
+const MAX_PACE_CHANGE_RATIO = 0.15;
 const EPSILON_SEC = 1e-6;
 // Less than this in the last partial second is rounding, and not worth a sample.
 const MIN_PARTIAL_SAMPLE_MM = 10;
@@ -19,6 +21,7 @@ export function createSampler({ initialSamples, maxSampleCount }) {
     let topMm = samples.reduce((top, sample) => Math.max(top, sample), 0);
     let partialSec = 0;
     let partialMm = 0;
+    let lastMotion = null;
 
     const isFull = () => samples.length >= maxSampleCount;
     const getOpenPeriod = () => periods.find((period) => period.endSec === Infinity);
@@ -41,7 +44,13 @@ export function createSampler({ initialSamples, maxSampleCount }) {
         addStandstill(startSec);
         const durationSec = endSec - startSec;
         const isAcrossPause = durationSec - getActiveOverlapSec(startSec, endSec) > MAX_PAUSE_OVERLAP_SEC;
-        advance(endSec, isAcrossPause ? 0 : (distanceM * MILLIMETRES_PER_METRE) / durationSec);
+        const speedMs = distanceM / durationSec;
+        const isEvenPace =
+            lastMotion !== null &&
+            startSec - lastMotion.endSec < EPSILON_SEC &&
+            Math.abs(speedMs / lastMotion.speedMs - 1) <= MAX_PACE_CHANGE_RATIO;
+        lastMotion = { endSec, speedMs };
+        advance(endSec, isAcrossPause && !isEvenPace ? 0 : speedMs * MILLIMETRES_PER_METRE);
     }
 
     function addStandstill(endSec) {

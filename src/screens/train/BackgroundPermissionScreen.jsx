@@ -27,7 +27,7 @@ export default function BackgroundPermissionScreen({ navigation }) {
         >
             <EmptyState
                 icon="lock-closed"
-                title="Keep recording with the screen off"
+                title="Record with the screen off"
                 message={
                     isBlocked
                         ? 'Android keeps a recording running only with location permission. In settings, open Permissions and allow Location while using the app.'
