@@ -2,31 +2,29 @@ import { decodeSamples } from '../../domain/session/sampleCodec.js';
 import { omitFields } from '../../utils/objectFields.js';
 import { listPendingWrites, overlayPendingWrites } from './applyWrites.js';
 import { isLiveRecord } from './recordTypes.js';
-import { getMonthKey, getMonthRange } from './sessionMonths.js';
+import { createMonthFilter, getMonthKey, getMonthRange } from './sessionMonths.js';
 
 const compareNewestFirst = (left, right) => right.startedAt - left.startedAt || (left.id < right.id ? -1 : 1);
 const withoutSamples = (session) => ('samples' in session ? omitFields(session, ['samples']) : session);
 
 /** Reads sessions as the user sees them. Each query reads only the months that it needs. */
 export function createSessionQueries({ sessionTables, getOutboxSnapshot }) {
-    /** Resolves to `{ monthKey, serverCount, pendingWrites }` for each of the dog's months, newest first. */
-    async function listMonths(dogId) {
+    /** Resolves to `{ monthKey, serverCount, pendingWrites }` for each month that `isIncluded` accepts, newest first. */
+    async function listMonths(dogId, isIncluded = () => true) {
         const { countsByMonth } = await sessionTables.readIndex(dogId);
-        const months = new Map(
-            Object.entries(countsByMonth).map(([monthKey, serverCount]) => [
-                monthKey,
-                { monthKey, serverCount, pendingWrites: [] },
-            ]),
-        );
         const isDogSessionWrite = (write) => write.type === 'session' && write.parentId === dogId;
-        for (const pendingWrite of listPendingWrites(getOutboxSnapshot(), isDogSessionWrite)) {
-            const monthKey = getMonthKey(pendingWrite.write.subject.startedAt);
-            if (!months.has(monthKey)) {
-                months.set(monthKey, { monthKey, serverCount: 0, pendingWrites: [] });
-            }
-            months.get(monthKey).pendingWrites.push(pendingWrite);
-        }
-        return [...months.values()].sort((left, right) => (left.monthKey < right.monthKey ? 1 : -1));
+        const pendingWrites = listPendingWrites(getOutboxSnapshot(), isDogSessionWrite);
+        const pendingMonthKeys = pendingWrites.map(({ write }) => getMonthKey(write.subject.startedAt));
+
+        return [...new Set([...Object.keys(countsByMonth), ...pendingMonthKeys])]
+            .filter(isIncluded)
+            .sort()
+            .reverse()
+            .map((monthKey) => ({
+                monthKey,
+                serverCount: countsByMonth[monthKey] ?? 0,
+                pendingWrites: pendingWrites.filter((_, index) => pendingMonthKeys[index] === monthKey),
+            }));
     }
 
     async function readMonthRecords(dogId, { monthKey, pendingWrites }) {
@@ -41,7 +39,8 @@ export function createSessionQueries({ sessionTables, getOutboxSnapshot }) {
     return {
         /** Resolves to the session or its tombstone, or undefined. */
         async findSession({ id, dogId, startedAt }) {
-            const month = (await listMonths(dogId)).find(({ monthKey }) => monthKey === getMonthKey(startedAt));
+            const sessionMonthKey = getMonthKey(startedAt);
+            const [month] = await listMonths(dogId, (monthKey) => monthKey === sessionMonthKey);
             return month && (await readMonthRecords(dogId, month)).find((record) => record.id === id);
         },
 
@@ -61,11 +60,8 @@ export function createSessionQueries({ sessionTables, getOutboxSnapshot }) {
         /** Resolves to the summaries with `fromMillis <= startedAt < toMillis`, newest first. */
         async loadSessions({ dogId, fromMillis = -Infinity, toMillis = Infinity }) {
             const sessions = [];
-            for (const month of await listMonths(dogId)) {
-                const monthRange = getMonthRange(month.monthKey);
-                if (monthRange.fromMillis < toMillis && monthRange.toMillis > fromMillis) {
-                    sessions.push(...(await readMonthSessions(dogId, month)));
-                }
+            for (const month of await listMonths(dogId, createMonthFilter(fromMillis, toMillis))) {
+                sessions.push(...(await readMonthSessions(dogId, month)));
             }
             return sessions.filter(({ startedAt }) => startedAt >= fromMillis && startedAt < toMillis);
         },

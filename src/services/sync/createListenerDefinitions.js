@@ -57,15 +57,17 @@ export function createListenerDefinitions({ store, remoteDatabase, dogs, competi
 
         defineCompetitionListeners: (id) => ({
             getSignature: () => (isOnServer('competition', id) ? id : null),
-            async start(listeners) {
-                const { addListener, onError } = listeners;
+            async start({ addListener, onError }) {
                 const refresh = () => competitions.refreshCompetition(id).catch(onError);
+                // A deletion can end a listener with an error before any of them reports it.
+                const refreshAfterError = (error) => refresh().then(() => onError(error));
                 await competitions.pullCompetition(id);
                 for (const type of ['competition', 'competitionLock']) {
-                    addListener(() => remoteDatabase.listenToRecord({ type, id }, refresh, onError));
+                    addListener(() => remoteDatabase.listenToRecord({ type, id }, refresh, refreshAfterError));
                 }
-                await listenFromCursor({ type: 'entrant', parentId: id }, listeners);
-                await listenFromCursor({ type: 'run', parentId: id }, listeners);
+                for (const type of ['entrant', 'run']) {
+                    await listenFromCursor({ type, parentId: id }, { addListener, onError: refreshAfterError });
+                }
             },
         }),
     };

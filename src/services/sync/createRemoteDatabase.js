@@ -27,6 +27,10 @@ const REASONS_BY_CODE = {
     unauthenticated: 'unauthenticated',
 };
 
+function addReason(error) {
+    return createReasonError(error.reason ?? REASONS_BY_CODE[error.code] ?? 'internal', error.message, error);
+}
+
 const isConfirmed = (snapshot) => !snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites;
 const listConfirmedDocuments = (snapshot) => snapshot.docs.filter((document) => !document.metadata.hasPendingWrites);
 const toRecord = (type, document) => sanitizeRecord(type, decodeDocument(document.id, document.data()));
@@ -53,7 +57,7 @@ export function createRemoteDatabase({ firestore, clock, userId, isSignedIn }) {
             result = await (timeoutMillis ? runWithTimeout(sendRequest(), { clock, timeoutMillis }) : sendRequest());
         } catch (error) {
             assertSignedIn();
-            throw createReasonError(error.reason ?? REASONS_BY_CODE[error.code] ?? 'internal', error.message, error);
+            throw addReason(error);
         }
         assertSignedIn();
         return result;
@@ -66,7 +70,7 @@ export function createRemoteDatabase({ firestore, clock, userId, isSignedIn }) {
             target,
             { includeMetadataChanges: true },
             (snapshot) => isSignedIn() && !snapshot.metadata.fromCache && onServerSnapshot(snapshot),
-            onError,
+            (error) => onError(addReason(error)),
         );
     }
 
