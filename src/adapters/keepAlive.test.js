@@ -6,7 +6,7 @@ import { setPlatform } from '../../tests/support/setPlatform.js';
 import { createKeepAlive } from './keepAlive.js';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-location', () => jest.requireActual('../../tests/support/fakeExpoLocation.js').fakeExpoLocation);
+jest.mock('expo-location', () => require('../../tests/support/fakeExpoLocation.js').fakeExpoLocation);
 
 const definedTaskCount = defineTask.mock.calls.length;
 

@@ -11,8 +11,11 @@ import { setPlatform } from '../../tests/support/setPlatform.js';
 import { createSensorService } from '../services/sensors/createSensorService.js';
 import { createSensor } from './sensor.js';
 
-jest.mock('react-native-ble-plx/src/BleModule', () => jest.requireActual('../../tests/support/fakeBlePlxModule.js'));
-jest.mock('expo-location', () => jest.requireActual('../../tests/support/fakeExpoLocation.js').fakeExpoLocation);
+jest.mock(
+    'react-native-ble-plx/src/BleModule',
+    () => require('../../tests/support/fakeBlePlxModule.js').fakeBlePlxModule,
+);
+jest.mock('expo-location', () => require('../../tests/support/fakeExpoLocation.js').fakeExpoLocation);
 
 const SCAN_PERMISSION = 'android.permission.BLUETOOTH_SCAN';
 const CONNECT_PERMISSION = 'android.permission.BLUETOOTH_CONNECT';

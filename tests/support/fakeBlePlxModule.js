@@ -94,7 +94,7 @@ function assertCharacteristic(id, uuid) {
  * Replaces only the native half of react-native-ble-plx, after BleModule.java and BleModule.swift,
  * so that the library's own JavaScript runs.
  */
-export const BleModule = {
+const BleModule = {
     StateChangeEvent: 'state',
     RestoreStateEvent: 'restore',
     ScanEvent: 'scan',
@@ -154,9 +154,11 @@ export const BleModule = {
     },
 };
 
-export class EventEmitter {
+class EventEmitter {
     addListener(eventName, listener) {
         events.on(eventName, listener);
         return { remove: () => events.off(eventName, listener) };
     }
 }
+
+export const fakeBlePlxModule = { BleModule, EventEmitter };

@@ -67,9 +67,7 @@ export default function TreadmillSensorCard({ form: { control, getValues, setVal
                 tone={sensor.id ? 'primary' : 'neutral'}
                 title="Calibrate"
                 subtitle={
-                    sensor.id
-                        ? 'Find the roller size from the belt’s length'
-                        : 'Pair first, and it finds the roller size'
+                    sensor.id ? 'Find the roller size by belt length' : 'Pair first, and it finds the roller size'
                 }
                 onPress={sensor.id ? openCalibration : undefined}
             />
