@@ -154,6 +154,12 @@ export const scenarios = [
             await capture('report-large-text', { height: 1200 });
             await navigate('DogEditor', { dogId });
             await capture('dog-editor-large-text', { height: 1000 });
+            await driver.press('Add a photo');
+            await choosePhoto(driver);
+            await capture('dog-photo-frame-large-text');
+            await driver.press('Cancel');
+            await navigate('WeightList', { dogId });
+            await capture('weight-list-large-text');
         },
     },
 ];

@@ -10,7 +10,8 @@ import ButtonRow from '../ui/ButtonRow.jsx';
 import IconButton from '../ui/IconButton.jsx';
 import PhotoViewport from './PhotoViewport.jsx';
 
-const MAX_VIEWPORT_HEIGHT_RATIO = 0.44;
+// The titles, the toolbar and the stacked buttons at the largest text size.
+const CONTROLS_HEIGHT = 304;
 const PAN_STEP = 0.1;
 const ZOOM_STEP = 1.25;
 
@@ -30,7 +31,7 @@ export default function PhotoFrameEditor({ image, isSaving, onConfirm, onCancel 
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const frame = useSharedValue(createCenteredFrame(image));
-    const viewportSize = Math.min(width - 2 * SPACING.lg, height * MAX_VIEWPORT_HEIGHT_RATIO);
+    const viewportSize = Math.min(width - 2 * SPACING.lg, height - insets.top - insets.bottom - CONTROLS_HEIGHT);
     const safePadding = { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg };
 
     return (

@@ -34,7 +34,11 @@ function WeightList({ dog }) {
             title={TITLE}
             subtitle={dog.name}
             isScrollable={false}
-            headerRight={canEdit && <TextButton label="Add weight" icon="add" onPress={() => openEditor()} />}
+            headerRight={
+                canEdit && (
+                    <TextButton label="Add" accessibilityLabel="Add weight" icon="add" onPress={() => openEditor()} />
+                )
+            }
         >
             <FlatList
                 data={entries}
