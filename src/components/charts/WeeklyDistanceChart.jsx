@@ -17,6 +17,7 @@ const HEADROOM_FACTOR = 1.1;
 const LABEL_INTERVAL_WEEKS = 4;
 const BAR_WIDTH_RATIO = 0.66;
 const BAR_RADIUS = 5;
+const MIN_BAR_HEIGHT = 4;
 const BELOW_GOAL_OPACITY = 0.38;
 
 /** One bar per weekly total, under the goal in force in each week. The last of `weeks` is the unfinished one. */
@@ -29,14 +30,13 @@ export default function WeeklyDistanceChart({ weeks }) {
     const xTicks = bars.map(({ x }) => x).filter((x) => x % LABEL_INTERVAL_WEEKS === 0 || x === currentIndex);
     const { goalM } = weeks[currentIndex];
     const goalLabel = goalM === null ? null : `Goal ${distance.formatWithUnit(goalM, 0, 2)}`;
-    const weekTexts = weeks.map(
-        (week) => `${formatShortDate(week.weekStartDate)} ${distance.formatWithUnit(week.distanceM, 1)}`,
-    );
+    const formatWeekDistance = (week) => (week.isHidden ? 'Not shared' : distance.formatWithUnit(week.distanceM, 1));
+    const weekTexts = weeks.map((week) => `${formatShortDate(week.weekStartDate)} ${formatWeekDistance(week)}`);
 
-    function describePoint({ weekStartDate, distanceM, isGoalMet }) {
+    function describePoint(week) {
         return {
-            value: `${distance.formatWithUnit(distanceM, 1)}${isGoalMet ? ' · met' : ''}`,
-            label: formatDateRange(weekStartDate, listWeekDates(weekStartDate).at(-1)),
+            value: `${formatWeekDistance(week)}${week.isGoalMet ? ' · met' : ''}`,
+            label: formatDateRange(week.weekStartDate, listWeekDates(week.weekStartDate).at(-1)),
         };
     }
 
@@ -64,7 +64,8 @@ export default function WeeklyDistanceChart({ weeks }) {
 
 function WeekBars({ bars }) {
     const { colors, tones } = useTheme();
-    const { victoryProps, scaleX } = useChartPlot();
+    const { victoryProps, scaleX, scaleY } = useChartPlot();
+    const minVisibleY = MIN_BAR_HEIGHT / (scaleY(0) - scaleY(1));
     const isUnfinished = (bar) => bar.x === bars.length - 1 && !bar.isGoalMet;
 
     function getFill({ datum }) {
@@ -77,7 +78,7 @@ function WeekBars({ bars }) {
     return (
         <VictoryBar
             {...victoryProps}
-            data={bars.filter((bar) => bar.y > 0)}
+            data={bars.filter((bar) => bar.y > 0).map((bar) => ({ ...bar, y: Math.max(bar.y, minVisibleY) }))}
             barWidth={(scaleX(1) - scaleX(0)) * BAR_WIDTH_RATIO}
             cornerRadius={{ top: BAR_RADIUS, bottom: BAR_RADIUS }}
             style={{

@@ -43,7 +43,6 @@ export default function HistoryList({ sessions, dogs, onEndReached }) {
 
     return (
         <FlashList
-            testID="history-list"
             data={items}
             renderItem={renderItem}
             keyExtractor={(item) => item.key}

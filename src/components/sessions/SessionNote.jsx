@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
@@ -8,12 +7,11 @@ import Icon from '../ui/Icon.jsx';
 import SectionHeader from '../ui/SectionHeader.jsx';
 import SessionNoteForm from './SessionNoteForm.jsx';
 
-export default function SessionNote({ session, canEdit }) {
-    const [isEditing, setIsEditing] = useState(false);
-    const startEditing = () => setIsEditing(true);
+export default function SessionNote({ session, canEdit, isEditing, onEditingChange }) {
+    const startEditing = () => onEditingChange(true);
 
     if (isEditing) {
-        return <SessionNoteForm session={session} onSaved={() => setIsEditing(false)} />;
+        return <SessionNoteForm session={session} onSaved={() => onEditingChange(false)} />;
     }
     if (session.notes) {
         return (

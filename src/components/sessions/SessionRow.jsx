@@ -10,11 +10,14 @@ import Figure from '../ui/Figure.jsx';
 import Touchable from '../ui/Touchable.jsx';
 import GaitBar from './GaitBar.jsx';
 
+const MIN_WIDTH_WITH_LEADING = 340;
+
 /** A session in a list, with its sync mark, distance and gait bar. It opens the Summary. */
 export default function SessionRow({ session, leading, title, details }) {
     const { distance } = useFormatter();
     const openSession = useOpenSession();
     const isStacked = useIsNarrowLayout();
+    const hasLeading = !useIsNarrowLayout(MIN_WIDTH_WITH_LEADING);
     const spokenParts = [title, distance.formatWithUnit(session.distanceM), ...details, getSyncLabel(session)];
 
     return (
@@ -23,10 +26,10 @@ export default function SessionRow({ session, leading, title, details }) {
             onPress={() => openSession(session)}
             style={styles.row}
         >
-            {!isStacked && leading}
+            {hasLeading && leading}
             <View style={styles.text}>
                 <View style={styles.titleRow}>
-                    <AppText variant="bodyStrong" numberOfLines={isStacked ? 2 : 1} style={styles.title}>
+                    <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
                         {title}
                     </AppText>
                     <SyncBadge session={session} />

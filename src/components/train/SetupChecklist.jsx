@@ -35,7 +35,7 @@ const STEP_CONTENT = {
     units: {
         title: 'Choose units',
         icon: 'options',
-        hint: 'Kilometres or miles, kg or lb',
+        hint: 'For distance and weight',
         describeResult: (_subject, { distance, weight }) => `${distance.symbol} and ${weight.symbol}`,
         getRoute: () => ['Units'],
     },

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     figures: { flex: 1 },
     stackedSummary: { alignItems: 'center', gap: SPACING.md },
     stackedFigures: { alignItems: 'center' },
-    status: { minHeight: 26, alignItems: 'flex-start', gap: SPACING.xs },
+    status: { minHeight: 26, marginTop: 2, alignItems: 'flex-start', gap: SPACING.xs },
     goalButton: { marginVertical: -SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { hasPermission } from '../../../functions/shared/roles.js';
 import ShareImageButton from '../../components/export/ShareImageButton.jsx';
@@ -36,6 +37,7 @@ function SessionSummary({ dog, session, samples, isJustFinished }) {
     const { userId } = useServices();
     const { formatLongDate, formatTime } = useFormatter();
     const todayMillis = useToday();
+    const [isEditingNote, setIsEditingNote] = useState(false);
     const weights = useRecords('weightEntry', dog.id);
     const newBests = useNewBests(dog, session, isJustFinished);
     const { canEdit, canCorrect } = getSessionPermissions(session, dog.role, userId);
@@ -68,10 +70,21 @@ function SessionSummary({ dog, session, samples, isJustFinished }) {
                 energyKcal={estimateEnergyKcal(session, weights.records)}
                 onAddWeight={canAddWeight ? openWeightEditor : undefined}
             />
-            <SessionNote session={session} canEdit={canEdit} />
+            <SessionNote
+                session={session}
+                canEdit={canEdit}
+                isEditing={isEditingNote}
+                onEditingChange={setIsEditingNote}
+            />
             {samples && <WorkoutResultCard session={session} samples={samples} />}
             <SessionOriginCard session={session} />
-            <SessionActionsCard dog={dog} session={session} canEdit={canEdit} canCorrect={canCorrect} />
+            {/* A correction replaces the session, which would drop an unsaved note. */}
+            <SessionActionsCard
+                dog={dog}
+                session={session}
+                canEdit={canEdit}
+                canCorrect={canCorrect && !isEditingNote}
+            />
         </Screen>
     );
 }

@@ -1,30 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS } from '../../../constants/theme.js';
+import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useThemedStyles } from '../../../hooks/useThemedStyles.js';
 import { formatClock } from '../../../utils/formatDuration.js';
 import AppText from '../../ui/AppText.jsx';
-import ButtonRow from '../../ui/ButtonRow.jsx';
 import IconButton from '../../ui/IconButton.jsx';
 import { useTrimEdges } from './useTrimEdges.js';
 
+// Fits an h:mm:ss value between the two buttons.
+const MIN_STEPPER_WIDTH = 144;
+
 /** Fine adjustment of the trim, where a point on the chart is several seconds. */
 export default function TrimSteppers({ control, durationSec }) {
+    const styles = useThemedStyles(createStyles);
     const { start, end } = useTrimEdges(control, durationSec);
 
     return (
-        <ButtonRow>
+        <View style={styles.row}>
             <EdgeStepper label="Start" edge={start} />
             <EdgeStepper label="End" edge={end} />
-        </ButtonRow>
+        </View>
     );
 }
 
 function EdgeStepper({ label, edge }) {
     const styles = useThemedStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
 
     return (
-        <View style={styles.stepper}>
+        <View style={[styles.stepper, { flexBasis: MIN_STEPPER_WIDTH * fontScale }]}>
             <IconButton
                 icon="remove"
                 size={18}
@@ -53,7 +57,10 @@ function EdgeStepper({ label, edge }) {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
+        row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
         stepper: {
+            flexGrow: 1,
+            flexShrink: 1,
             minHeight: 50,
             flexDirection: 'row',
             alignItems: 'center',
