@@ -151,6 +151,19 @@ describe('an item that is refused for good', () => {
         expect([failureReasons, await listServerSessionIds(dog)]).toEqual([['refused', null], [session.id]]);
     });
 
+    test('uploads with all its later edits on one retry, once the clock is right', async () => {
+        const phone = await startSyncedPhone();
+        const dog = await runWithClockAhead(phone, () => addDog(phone));
+        await phone.store.saveRecord('dog', dog, { name: 'Pip' });
+        await phone.store.saveRecord('dog', dog, { name: 'Rex' });
+        await phone.waitForUploads();
+
+        await phone.store.outbox.retryFailedItems();
+        await phone.waitForUploads();
+
+        expect([phone.getItems(), await readDocument(`dogs/${dog.id}`)]).toMatchObject([[], { name: 'Rex' }]);
+    });
+
     test('leaves the outbox when its dog is deleted', async () => {
         const phone = await startSyncedPhone();
         const dog = await runWithClockAhead(phone, () => addDog(phone));

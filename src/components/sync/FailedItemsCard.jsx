@@ -30,7 +30,7 @@ export default function FailedItemsCard({ group: { failureReason, name, sequence
             icon: 'trash',
             tone: 'danger',
             title: `Discard ${countItems(items)}?`,
-            message: 'This phone holds the only copy, so export it first if you may need it.',
+            message: 'This phone holds the only copy, and discarding it can’t be undone.',
             confirmLabel: 'Discard',
         });
         if (isConfirmed) {

@@ -1,7 +1,7 @@
 import FailedItemsCard from '../../components/sync/FailedItemsCard.jsx';
+import SyncExplainerCard from '../../components/sync/SyncExplainerCard.jsx';
 import SyncSummaryCard from '../../components/sync/SyncSummaryCard.jsx';
 import WaitingItemsCard from '../../components/sync/WaitingItemsCard.jsx';
-import AppText from '../../components/ui/AppText.jsx';
 import Button from '../../components/ui/Button.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
@@ -19,8 +19,8 @@ export default function SyncStatusScreen() {
 
     const syncButton = (
         <Button
-            label="Sync now"
-            icon="sync"
+            label={isOnline ? 'Sync now' : 'No connection'}
+            icon={isOnline ? 'sync' : 'cloud-offline-outline'}
             isBusy={isOnline && isDownloading}
             isDisabled={!isOnline}
             onPress={sync.syncNow}
@@ -40,12 +40,7 @@ export default function SyncStatusScreen() {
                     uploadingSequence={uploadingSequence}
                 />
             )}
-            {items.length === 0 && (
-                <AppText variant="secondary" align="center">
-                    Trotwell saves everything on this phone first, and uploads it by itself whenever you have a
-                    connection.
-                </AppText>
-            )}
+            {items.length === 0 && <SyncExplainerCard />}
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { dependsOnRecord, listItemsLostWith } from './outboxItems.js';
+import { dependsOnRecord, findHeldSequences, listItemsLostWith } from './outboxItems.js';
 
 /** Creates the operations that resolve an outbox item, for the uploader and the sync screen. */
 export function createOutboxActions({ outbox, serverCopy, clock }) {
@@ -46,17 +46,20 @@ export function createOutboxActions({ outbox, serverCopy, clock }) {
 
         failItem: (sequence, failureReason) => outbox.updateItem(sequence, { failureReason }),
 
-        /** An `updatedAt` from a clock that ran ahead is lowered, or the server would refuse it again. */
+        /**
+         * An `updatedAt` from a clock that ran ahead is lowered, or the server would refuse it again. Held items
+         * inherit such a value from the failed item, so theirs is lowered too.
+         */
         async retryFailedItems(isRetried = () => true) {
-            for (const item of outbox.getItems().filter((candidate) => candidate.failureReason)) {
-                if (isRetried(item)) {
-                    const nowMillis = Math.round(clock.now());
-                    const writes = item.writes.map((write) => ({
-                        ...write,
-                        updatedAt: Math.min(write.updatedAt, nowMillis),
-                    }));
-                    await outbox.updateItem(item.sequence, { writes, failureReason: null });
-                }
+            const nowMillis = Math.round(clock.now());
+            const limitUpdatedAt = (write) => ({ ...write, updatedAt: Math.min(write.updatedAt, nowMillis) });
+            const items = outbox.getItems();
+            const heldSequences = findHeldSequences(items);
+            const isHeldAndAhead = ({ sequence, writes }) =>
+                heldSequences.has(sequence) && writes.some((write) => write.updatedAt > nowMillis);
+            const retriedItems = items.filter((item) => item.failureReason && isRetried(item));
+            for (const { sequence, writes } of [...items.filter(isHeldAndAhead), ...retriedItems]) {
+                await outbox.updateItem(sequence, { writes: writes.map(limitUpdatedAt), failureReason: null });
             }
         },
 

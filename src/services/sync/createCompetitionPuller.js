@@ -9,19 +9,25 @@ export function createCompetitionPuller({ store, remoteDatabase, pullScope }) {
     // An older answer about a lock must not be stored after a newer one.
     const enqueue = createSerialQueue();
 
+    async function isStored(id) {
+        const records = await Promise.all(
+            ['competition', 'competitionLock'].map((type) => serverCopy.readServerRecord({ type, id })),
+        );
+        return records.some(isLiveRecord);
+    }
+
     async function fetchAndStoreCompetition(id) {
         // Read first: a competition that uploads during the request is missing from the answer, yet not deleted.
-        const wasStored = Boolean(await serverCopy.readServerRecord({ type: 'competition', id }));
+        const wasStored = await isStored(id);
         const competition = await remoteDatabase.fetchRecord({ type: 'competition', id });
-        const lock = isLiveRecord(competition)
-            ? await remoteDatabase.fetchRecord({ type: 'competitionLock', id })
-            : null;
-        if (competition) {
+        let lock = null;
+        if (isLiveRecord(competition)) {
+            lock = await remoteDatabase.fetchRecord({ type: 'competitionLock', id });
             await serverCopy.applyServerRecords('competitionLock', null, lock ? [lock] : []);
-            await serverCopy.applyServerRecords('competition', null, [competition]);
         } else if (wasStored) {
             await serverCopy.purgeRecord('competition', id);
         }
+        await serverCopy.applyServerRecords('competition', null, competition ? [competition] : []);
         return { type: 'competition', root: competition, lock };
     }
 

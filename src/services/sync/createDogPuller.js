@@ -73,12 +73,8 @@ export function createDogPuller({ store, remoteDatabase, pullScope, clock }) {
             ...(await serverCopy.listServerRecords('dog')).map((dog) => dog.id),
         ]);
         ownDogs.forEach((dog) => otherDogIds.delete(dog.id));
-        for (const dogId of otherDogIds) {
-            await refreshDogOutsideOwnList(
-                dogId,
-                shares.find((share) => share.dogId === dogId),
-            );
-        }
+        const sharesByDogId = new Map(shares.map((share) => [share.dogId, share]));
+        await Promise.all([...otherDogIds].map((dogId) => refreshDogOutsideOwnList(dogId, sharesByDogId.get(dogId))));
         await serverCopy.replaceShares(shares);
     }
 

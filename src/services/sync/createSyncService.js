@@ -75,7 +75,11 @@ export function createSyncService({
     });
 
     /** Resolves when the download has ended. The upload can take as long as the connection is down. */
-    function syncNow() {
+    async function syncNow() {
+        const { isUploadStalled, isDownloadStalled } = status.getSnapshot();
+        if (isUploadStalled || isDownloadStalled) {
+            await remoteDatabase.reconnect().catch(onError);
+        }
         uploader.uploadNow();
         return downloader.downloadNow();
     }
