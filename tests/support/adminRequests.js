@@ -49,3 +49,15 @@ export async function hasAuthUser(userId) {
     const { users = [] } = await callAuthApi('accounts:lookup', { localId: [userId] });
     return users.length > 0;
 }
+
+/** Writes documents past the rules. Each value holds a document's `fields` in the typed form of Firestore's REST API. */
+export function writeRawDocuments(fieldsByPath) {
+    const root = `projects/${PROJECT_ID}/databases/(default)/documents`;
+    const writes = Object.entries(fieldsByPath).map(([path, fields]) => ({
+        update: { name: `${root}/${path}`, fields },
+    }));
+    return sendAdminRequest(`http://${getEmulatorHosts().firestore}/v1/${root}:commit`, {
+        method: 'POST',
+        body: { writes },
+    });
+}
