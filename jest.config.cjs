@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
     'victory-(?!vendor)',
 ];
 
+const RESOLVER_PATH = '<rootDir>/tests/support/resolveModule.cjs';
+
 function createNodeProject(displayName, testMatch) {
     return {
         displayName,
@@ -27,16 +29,16 @@ function createNativeProject(displayName, { watchPlugins, ...preset }, testMatch
         ...preset,
         displayName,
         testMatch,
-        // Firebase's Node builds reach the emulators from Jest; its React Native builds need XMLHttpRequest.
+        // With the `node` condition, Firebase Auth and Functions reach the emulators from Jest.
         testEnvironment: 'node',
         testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
-        resolver: 'react-native-worklets/jest/resolver',
+        resolver: RESOLVER_PATH,
         transformIgnorePatterns: [
             `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
             ...preset.transformIgnorePatterns.slice(1),
         ],
         setupFiles: [
-            '<rootDir>/tests/support/keepNodeFetch.js',
+            '<rootDir>/tests/support/setUpNetworking.js',
             ...preset.setupFiles,
             'react-native-gesture-handler/jestSetup',
         ],
@@ -48,16 +50,28 @@ const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.jsx'];
 
 module.exports = {
     testTimeout: 120_000,
+    // A closed Firestore WebChannel leaves a 45 s watchdog timer behind.
+    forceExit: true,
     projects: [
         createNodeProject('unit', ['<rootDir>/{src,functions,dev,scripts,plugins,tests/unit}/**/*.test.js']),
         createNativeProject('adapters', iosPreset, [
             '<rootDir>/src/adapters/**/*.test.js',
             '<rootDir>/{src,dev}/**/*.test.jsx',
         ]),
-        createNodeProject('emulator', ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js']),
+        {
+            ...createNodeProject('emulator', ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js']),
+            resolver: RESOLVER_PATH,
+            setupFiles: ['<rootDir>/tests/support/setUpNetworking.js'],
+        },
         createNativeProject('ios', iosPreset, acceptanceTests),
         createNativeProject('android', androidPreset, acceptanceTests),
         createNodeProject('native', ['<rootDir>/tests/native/**/*.test.js']),
-        createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.js']),
+        {
+            ...createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.js']),
+            // Playwright sends functions to the page as source text, so they must not call Babel's helpers.
+            transform: {
+                '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+            },
+        },
     ],
 };

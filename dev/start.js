@@ -20,7 +20,7 @@ import { EXPO_CLI_PATH, getPreviewUrl, METRO_PORT, OFFLINE_EXPO_ENV } from './st
 const DATA_DIRECTORY = 'dev/.emulator-data';
 const POLL_INTERVAL_MILLIS = 500;
 // The Auth emulator prints its verification and password-reset links instead of mailing them.
-const RELEVANT_EMULATOR_LINE = /follow this link|error/i;
+const RELEVANT_EMULATOR_LINE = /follow this link|Error/;
 
 async function checkPortsFree(ports) {
     for (const port of ports) {

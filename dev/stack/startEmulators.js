@@ -20,7 +20,7 @@ function writeConfigFile(host, { firestoreWebsocket, ...ports }, parametersDirec
     }
     config.emulators.firestore.websocketPort = firestoreWebsocket;
 
-    const configPath = `firebase.${process.pid}.local.json`;
+    const configPath = `firebase.${ports.hub}.local.json`;
     writeFileSync(configPath, JSON.stringify(config));
     return configPath;
 }
