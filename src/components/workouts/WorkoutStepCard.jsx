@@ -22,10 +22,10 @@ export default function WorkoutStepCard({ recordingId }) {
         return null;
     }
 
-    const { name, speedCeilingMs } = recording.workout;
+    const { speedCeilingMs } = recording.workout;
     return (
         <Card style={styles.card}>
-            {progress.step ? <CurrentStep progress={progress} /> : <Completion name={name} />}
+            {progress.step ? <CurrentStep progress={progress} /> : <Completion />}
             {isOverCeiling(recording.speedMs, speedCeilingMs) && (
                 <Badge
                     icon="warning"
@@ -46,30 +46,31 @@ function CurrentStep({ progress }) {
 
     return (
         <>
-            <View style={styles.row}>
-                <StepIcon gait={step.gait} />
-                <View style={styles.text}>
+            <View style={styles.wrappingRow}>
+                <View style={styles.row}>
+                    <StepIcon gait={step.gait} />
                     <AppText variant="title" tone={step.gait} aria-live="polite">
                         {STEP_GAIT_LABELS[step.gait]}
                     </AppText>
-                    <AppText variant="caption">{`Step ${stepIndex + 1} of ${stepCount}${repeatText}`}</AppText>
                 </View>
                 <Figure
                     size="medium"
-                    align="flex-end"
                     value={isTimed ? formatClock(Math.ceil(remaining)) : formatter.shortDistance.format(remaining)}
                     unit={isTimed ? 'left' : `${formatter.shortDistance.symbol} left`}
                 />
             </View>
             <ProgressTrack fraction={doneFraction} tone={step.gait} />
-            <AppText variant="secondary">
-                {nextStep ? `Next: ${describeStep(nextStep, formatter)}` : 'Last step'}
-            </AppText>
+            <View style={styles.wrappingRow}>
+                <AppText variant="label">
+                    {nextStep ? `Next: ${describeStep(nextStep, formatter)}` : 'Last step'}
+                </AppText>
+                <AppText variant="caption">{`Step ${stepIndex + 1} of ${stepCount}${repeatText}`}</AppText>
+            </View>
         </>
     );
 }
 
-function Completion({ name }) {
+function Completion() {
     return (
         <View style={styles.row}>
             <IconTile icon="checkmark-done" tone="success" />
@@ -77,10 +78,7 @@ function Completion({ name }) {
                 <AppText variant="heading" aria-live="polite">
                     Workout complete
                 </AppText>
-                <AppText
-                    variant="caption"
-                    numberOfLines={2}
-                >{`${name} · recording continues until you finish`}</AppText>
+                <AppText variant="caption">Recording continues until you finish.</AppText>
             </View>
         </View>
     );
@@ -89,6 +87,13 @@ function Completion({ name }) {
 const styles = StyleSheet.create({
     card: { gap: SPACING.sm, paddingVertical: SPACING.md },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    wrappingRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: SPACING.md,
+    },
     text: { flex: 1 },
     badge: { alignSelf: 'flex-start' },
 });

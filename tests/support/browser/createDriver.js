@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { seedDemoData, TEST_LOGINS } from '../../../dev/seed/seedDemoData.js';
+import { getPreviewUrl } from '../../../dev/stack/startPreview.js';
 import { closeEmulatorClient, createSignedInClient } from '../emulators.js';
 
 /** Returns the helpers with which a browser test or a screenshot scenario operates the preview in `page`. */
@@ -63,6 +64,10 @@ export function createDriver(page) {
         },
         navigate: (...route) =>
             evaluate(({ navigationRef }, [name, params]) => navigationRef.navigate(name, params), route),
+        async restartApp() {
+            await evaluate(({ disconnect }) => disconnect());
+            await page.goto(getPreviewUrl());
+        },
         goBack: () => evaluate(({ navigationRef }) => navigationRef.goBack()),
         press: (label) => findByLabel(label).click(),
         fill: (label, text) => findByLabel(label).fill(text),
