@@ -4,7 +4,7 @@ import { createFakeSensor } from './fakes/createFakeSensor.js';
 import { createCombinedSensor } from './simulator/createCombinedSensor.js';
 
 /** Returns the real adapters, with the sensors of `simulator` added to the real ones. */
-export function createPlatformAdapters() {
+export function createDevPhoneAdapters() {
     const adapters = createPhoneAdapters({ firebaseConfig: EMULATOR_FIREBASE_CONFIG, appStoreId: '0' });
     const simulator = createFakeSensor({ clock: adapters.clock });
     return { ...adapters, simulator, sensor: createCombinedSensor({ realSensor: adapters.sensor, simulator }) };

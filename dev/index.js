@@ -15,12 +15,18 @@ import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import DevPanel from './panel/DevPanel.jsx';
 import { addDemoSensors } from './simulator/demoSensors.js';
 
-// Some native modules throw on import in a browser, so only the running platform's adapters are loaded.
-const { createPlatformAdapters } =
-    Platform.OS === 'web' ? require('./browser/createBrowserAdapters.js') : require('./createDevPhoneAdapters.js');
-
 // `{ emulatorHosts, textScale }`, set by the browser test and the screenshot script before the page loads.
 const scriptOptions = globalThis.trotwellScriptOptions;
+
+/** Some native modules throw on import in a browser, so only the running platform's adapters are loaded. */
+function createPlatformAdapters() {
+    if (Platform.OS === 'web') {
+        const { createBrowserAdapters } = require('./browser/createBrowserAdapters.js');
+        return createBrowserAdapters(scriptOptions);
+    }
+    const { createDevPhoneAdapters } = require('./createDevPhoneAdapters.js');
+    return createDevPhoneAdapters();
+}
 
 /** The emulators run on the computer that serves the bundle. */
 function getDefaultEmulatorHosts() {
@@ -33,7 +39,7 @@ function getDefaultEmulatorHosts() {
     };
 }
 
-const { simulator, ...platformAdapters } = createPlatformAdapters(scriptOptions);
+const { simulator, ...platformAdapters } = createPlatformAdapters();
 const adapters = {
     ...platformAdapters,
     crashReporter: createFakeCrashReporter({ onReport: console.error }),

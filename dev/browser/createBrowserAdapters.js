@@ -39,7 +39,7 @@ function reportFontScale(fontScale) {
 }
 
 /** Returns the real adapters that work in a browser, and stand-ins for the rest. */
-export function createPlatformAdapters(scriptOptions) {
+export function createBrowserAdapters(scriptOptions) {
     const clock = scriptOptions ? createScriptClock() : createClock();
     const fakeAdapters = createFakeAdapters({ clock });
     reportFontScale(scriptOptions?.textScale ?? 1);

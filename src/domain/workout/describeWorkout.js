@@ -10,7 +10,7 @@ function formatPlannedTime(durationSec) {
     return [minutes > 0 && `${minutes} min`, seconds > 0 && `${seconds} s`].filter(Boolean).join(' ');
 }
 
-export function describeStepTarget({ durationSec, distanceM }, formatter) {
+function describeStepTarget({ durationSec, distanceM }, formatter) {
     return durationSec === null ? formatter.shortDistance.formatWithUnit(distanceM) : formatPlannedTime(durationSec);
 }
 
