@@ -117,6 +117,26 @@ export const scenarios = [
         },
     },
     {
+        name: 'unattended',
+        async run({ seed, press, evaluate, capture, advanceClock, setSpeed, waitForText, findByText }) {
+            const { garage, van } = seed.treadmills;
+            await press('Start session');
+            await setSpeed(garage.sensorId, 2.4);
+            await advanceClock(300);
+            await setSpeed(garage.sensorId, 0);
+            await advanceClock(620);
+            await capture('live-auto-paused');
+            await evaluate(({ simulator }, id) => simulator.getSensor(id).setReachable(false), van.sensorId);
+            await press('Add another dog');
+            await capture('live-add-dog');
+            await findByText('Bruno').click();
+            await findByText('Van mill').click();
+            await waitForText('Connecting');
+            await advanceClock(15);
+            await capture('live-unreachable');
+        },
+    },
+    {
         name: 'small',
         width: 320,
         height: 568,

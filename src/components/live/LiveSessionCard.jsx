@@ -25,6 +25,7 @@ function LiveSessionCard({ recordingId, isCurrent }) {
     const { distance } = useFormatter();
     const { width, height } = useWindowDimensions();
     const gaugeWidth = Math.min(width - 2 * SPACING.lg, height * GAUGE_WIDTH_PER_WINDOW_HEIGHT, MAX_GAUGE_WIDTH);
+    const isWaiting = recording.status === 'waiting';
     const figureSize = width >= MIN_WIDTH_FOR_LARGE_FIGURES ? 'large' : 'medium';
 
     return (
@@ -43,11 +44,8 @@ function LiveSessionCard({ recordingId, isCurrent }) {
             <DogAccessBanner dog={recording.dog} />
             <RecordingNotices recording={recording} />
             {recording.workout && <WorkoutStepCard recordingId={recordingId} />}
-            {recording.status === 'waiting' ? (
-                <WaitingHint name={recording.name} />
-            ) : (
-                <RecentSpeedChart samples={samples} sampleCount={samples.length} zones={recording.zones} />
-            )}
+            {isWaiting && !recording.isSensorLost && <WaitingHint name={recording.name} />}
+            {!isWaiting && <RecentSpeedChart samples={samples} sampleCount={samples.length} zones={recording.zones} />}
             <SensorStatusLine recording={recording} />
         </ScrollView>
     );

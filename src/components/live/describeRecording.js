@@ -1,6 +1,6 @@
+import { GAIT_LABELS } from '../../domain/session/gait.js';
 import { AUTO_PAUSE_SEC, MAX_SESSION_SEC } from '../../domain/session/recordingLimits.js';
 
-const GAIT_LABELS = { walk: 'Walking', trot: 'Trotting', run: 'Running' };
 const OPEN_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
 const PAUSED_BADGE = { label: 'Paused', icon: 'pause', tone: 'neutral' };
 const BADGE_BY_STATUS = {

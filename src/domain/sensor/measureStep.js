@@ -20,13 +20,7 @@ export function getUnwrappedSec(from, to) {
     return ((to.eventTicks - from.eventTicks) & 0xffff) / TICKS_PER_SEC;
 }
 
-/**
- * Measures the motion between two readings.
- *
- * @param from A reading with its eventSec on the timeline. restSec is the arrival of its latest repeat,
- *     stillUntilSec the time up to which it is certain that no event followed, and isUndated marks an unknown eventSec.
- * @param to A reading with its arrivalSec on the timeline.
- */
+/** Measures the motion between two readings, as createReadingFilter describes them. `to` needs no eventSec yet. */
 export function measureStep(from, to, circumferenceM) {
     // `| 0` gives the signed difference of two uint32 counts, also across their wrap.
     const revolutionCount = (to.revolutionCount - from.revolutionCount) | 0;

@@ -216,6 +216,17 @@ describe('clocks', () => {
         expectUnbrokenWalk(replayTrace(shiftClocks(dropLink(simulateWalk(120), 30, 100), 60, { wallSec })), 120);
     });
 
+    test.each([0.999, 1.001])(
+        'a sensor clock that runs at %f of the phone’s keeps the clock on the samples',
+        (rate) => {
+            const events = Array.from({ length: 7200 }, (_, sec) => buildPacket(sec, 10 * sec, sec * rate));
+
+            const recorder = recordTrace({ rollerDiameterMm: 50, events });
+
+            expectWithin(recorder.getState().elapsedSec, recorder.getSamples().length, 1);
+        },
+    );
+
     test('a forward jump during a rest does not lengthen it', () => {
         const trace = simulateTrace([rest(5), move(20, WALK_MS), rest(20), move(20, WALK_MS)]);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeSpeedPacket } from '../../../dev/simulator/encodePacket.js';
 import { replayTrace } from '../../../scripts/replay/replayTrace.js';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeSamples, encodeSamples } from './sampleCodec.js';
 
 test('encodes each sample as a little-endian uint16', () => {
