@@ -30,8 +30,8 @@ export function checkEmulatorPrerequisites() {
 }
 
 export function findChromium() {
-    const { CHROMIUM_PATH } = process.env;
-    const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...CHROMIUM_COMMANDS.map(findOnPath), MACOS_CHROME_PATH];
+    const configuredPath = process.env.CHROMIUM_PATH;
+    const candidates = configuredPath ? [configuredPath] : [...CHROMIUM_COMMANDS.map(findOnPath), MACOS_CHROME_PATH];
     const executablePath = candidates.filter(Boolean).find(isExecutable);
     if (!executablePath) {
         throw new Error('Chromium is missing. Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildBlock, buildDistanceStep, buildSamples, buildTimedStep } from '../../../tests/support/workouts.js';
 import { createWorkoutTracker } from './createWorkoutTracker.js';
