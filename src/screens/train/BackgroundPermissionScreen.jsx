@@ -31,7 +31,7 @@ export default function BackgroundPermissionScreen({ navigation }) {
                 message={
                     isBlocked
                         ? 'Android keeps a recording running only with location permission. In settings, open Permissions and allow Location while using the app.'
-                        : 'Android keeps a recording running only with location permission. Choose “While using the app” when it asks.'
+                        : 'Android keeps a recording running only with location permission. If it asks, choose “While using the app” and allow notifications.'
                 }
             >
                 <RowCard>
