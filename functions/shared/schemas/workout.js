@@ -5,7 +5,7 @@ import { createRangeSchema, idSchema, makeOptional, nameSchema, thresholdSchema 
 
 export const STEP_GAITS = ['walk', 'trot', 'run', 'rest'];
 
-export const workoutStepSchema = object({
+const workoutStepSchema = object({
     gait: string().required().oneOf(STEP_GAITS),
     durationSec: makeOptional(createRangeSchema(LIMITS.stepDurationSec, 'Enter a time from 1 second to 6 hours.')),
     distanceM: makeOptional(createRangeSchema(LIMITS.stepDistanceM, 'Enter a distance that fits in one session.')),

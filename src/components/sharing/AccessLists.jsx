@@ -6,7 +6,6 @@ import { useServerRecords } from '../../hooks/useServerRecords.js';
 import RoleBadge from '../dogs/RoleBadge.jsx';
 import Avatar from '../ui/Avatar.jsx';
 import EmptyState from '../ui/EmptyState.jsx';
-import ErrorState from '../ui/ErrorState.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import LoadingState from '../ui/LoadingState.jsx';
 import RowCard from '../ui/RowCard.jsx';
@@ -29,9 +28,15 @@ function UnavailableState({ dog, queries }) {
     }
     if (queries.some(({ status }) => status === 'error')) {
         return (
-            <ErrorState
+            <EmptyState
+                icon="alert-circle-outline"
+                tone="danger"
+                title="That didn’t load"
                 message="The server couldn’t be reached. Nobody’s access has changed."
-                onRetry={() => queries.forEach(({ retry }) => retry())}
+                actionLabel="Try again"
+                actionIcon="refresh"
+                actionVariant="secondary"
+                onAction={() => queries.forEach(({ retry }) => retry())}
             />
         );
     }
