@@ -13,13 +13,20 @@ export function OverlayProvider({ children }) {
     const [overlays] = useState(() => createObservable(new Map()));
     const overlayEntries = [...useObservable(overlays)];
 
+    // Without collapsable={false}, aria-hidden decides whether a view is flattened. Each change would then move the
+    // native views inside it to another parent, and Android removes every screen of a stack that is detached.
     return (
         <OverlayContext value={overlays}>
-            <View style={styles.content} aria-hidden={overlayEntries.length > 0}>
+            <View collapsable={false} style={styles.content} aria-hidden={overlayEntries.length > 0}>
                 {children}
             </View>
             {overlayEntries.map(([id, element], index) => (
-                <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < overlayEntries.length - 1}>
+                <View
+                    key={id}
+                    collapsable={false}
+                    style={StyleSheet.absoluteFill}
+                    aria-hidden={index < overlayEntries.length - 1}
+                >
                     {element}
                 </View>
             ))}

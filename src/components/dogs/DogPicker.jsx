@@ -17,9 +17,6 @@ const describeOption = (dog) => [dog.breed, dog.role !== 'owner' && ROLE_LABELS[
 export default function DogPicker({ title = 'Choose a dog', dogs, selectedDogId, onSelect, onClose }) {
     const navigation = useNavigation();
     const allDogs = useDogs();
-    const [query, setQuery] = useState('');
-    const offeredDogs = dogs ?? allDogs;
-    const matchingDogs = searchDogs(offeredDogs, query);
 
     function selectDog(dog) {
         onClose();
@@ -37,7 +34,18 @@ export default function DogPicker({ title = 'Choose a dog', dogs, selectedDogId,
             onClose={onClose}
             footer={<Button label="All dogs" icon="paw-outline" variant="secondary" onPress={openDogList} />}
         >
-            {offeredDogs.length >= MIN_SEARCHABLE_DOG_COUNT && <DogSearchInput query={query} onChange={setQuery} />}
+            <DogOptions dogs={dogs ?? allDogs} selectedDogId={selectedDogId} onSelect={selectDog} />
+        </BottomSheet>
+    );
+}
+
+function DogOptions({ dogs, selectedDogId, onSelect }) {
+    const [query, setQuery] = useState('');
+    const matchingDogs = searchDogs(dogs, query);
+
+    return (
+        <>
+            {dogs.length >= MIN_SEARCHABLE_DOG_COUNT && <DogSearchInput query={query} onChange={setQuery} />}
             {matchingDogs.length === 0 && (
                 <AppText variant="secondary">
                     {query ? 'No dog matches that search.' : 'There is no dog to choose. Add one under All dogs.'}
@@ -51,10 +59,10 @@ export default function DogPicker({ title = 'Choose a dog', dogs, selectedDogId,
                         subtitle={describeOption(dog)}
                         leading={<DogAvatar dog={dog} />}
                         isSelected={dog.id === selectedDogId}
-                        onPress={() => selectDog(dog)}
+                        onPress={() => onSelect(dog)}
                     />
                 ))}
             </RowList>
-        </BottomSheet>
+        </>
     );
 }

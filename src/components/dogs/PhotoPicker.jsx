@@ -46,7 +46,7 @@ export default function PhotoPicker({ hasPhoto, onChange, onClose }) {
 
     if (image) {
         return (
-            <Overlay onDismiss={onClose}>
+            <Overlay title="Frame the photo" onDismiss={onClose}>
                 <PhotoFrameEditor image={image} isSaving={isSaving} onConfirm={applyPhoto} onCancel={onClose} />
             </Overlay>
         );

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme.js';
@@ -6,13 +6,14 @@ import { useThemedStyles } from '../../hooks/useThemedStyles.js';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
+import OverlayScrollView from './OverlayScrollView.jsx';
 
 /** A sheet, shown while mounted. `children` scroll, and `footer` stays under them. */
 export default function BottomSheet({ title, subtitle, onClose, footer, children }) {
     const styles = useThemedStyles(createStyles);
 
     return (
-        <Overlay onDismiss={onClose} style={styles.overlay}>
+        <Overlay title={title} onDismiss={onClose} style={styles.overlay}>
             <Animated.View
                 entering={SlideInDown.duration(220)}
                 role="dialog"
@@ -29,9 +30,7 @@ export default function BottomSheet({ title, subtitle, onClose, footer, children
                     </View>
                     <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
                 </View>
-                <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    {children}
-                </ScrollView>
+                <OverlayScrollView contentContainerStyle={styles.content}>{children}</OverlayScrollView>
                 {Boolean(footer) && <View style={styles.content}>{footer}</View>}
                 <BottomInset />
             </Animated.View>

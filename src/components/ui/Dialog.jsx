@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useThemedStyles } from '../../hooks/useThemedStyles.js';
 import AppText from './AppText.jsx';
@@ -6,6 +6,7 @@ import Button from './Button.jsx';
 import ButtonRow from './ButtonRow.jsx';
 import IconTile from './IconTile.jsx';
 import Overlay from './Overlay.jsx';
+import OverlayScrollView from './OverlayScrollView.jsx';
 
 /**
  * A confirmation, shown while mounted. `children` go between the message and the buttons. A null `cancelLabel` leaves
@@ -27,9 +28,9 @@ export default function Dialog({
     const styles = useThemedStyles(createStyles);
 
     return (
-        <Overlay onDismiss={onDismiss} style={styles.overlay}>
+        <Overlay title={title} onDismiss={onDismiss} style={styles.overlay}>
             <View role="dialog" aria-label={title} aria-modal style={styles.dialog}>
-                <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <OverlayScrollView contentContainerStyle={styles.content}>
                     <View style={styles.text}>
                         <IconTile icon={icon} tone={tone} size={56} isRound />
                         <AppText variant="title" role="heading" align="center">
@@ -49,7 +50,7 @@ export default function Dialog({
                             onPress={onConfirm}
                         />
                     </ButtonRow>
-                </ScrollView>
+                </OverlayScrollView>
             </View>
         </Overlay>
     );

@@ -1,14 +1,20 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useId, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useOverlays } from '../../context/OverlayContext.jsx';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useThemedStyles } from '../../hooks/useThemedStyles.js';
 
-/** Draws `children` over a scrim, above every screen. The scrim and Android's back button call `onDismiss`. */
-export default function Overlay({ onDismiss, style, children }) {
+/**
+ * Draws `children` over a scrim, above every screen, and announces `title` to a screen reader. The scrim, Android's
+ * back button and VoiceOver's escape gesture call `onDismiss`.
+ *
+ * `children` commit one render after the caller. Keep a text input's value in a component inside them: a native
+ * input that is rendered with a stale value reverts the typed text.
+ */
+export default function Overlay({ title, onDismiss, style, children }) {
     const overlays = useOverlays();
     const navigation = useContext(NavigationContext);
     const styles = useThemedStyles(createStyles);
@@ -16,6 +22,7 @@ export default function Overlay({ onDismiss, style, children }) {
 
     useAndroidBack(onDismiss);
     useEffect(() => Keyboard.dismiss(), []);
+    useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
     useLayoutEffect(() => {
         const element = (
@@ -24,7 +31,8 @@ export default function Overlay({ onDismiss, style, children }) {
                     <Pressable onPress={() => onDismiss()} style={styles.fill} aria-hidden />
                 </Animated.View>
                 <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-                    <View style={[styles.passThrough, style]} onAccessibilityEscape={onDismiss}>
+                    {/* An accessibility handler alone does not keep a view from being flattened. */}
+                    <View collapsable={false} style={[styles.passThrough, style]} onAccessibilityEscape={onDismiss}>
                         {children}
                     </View>
                 </KeyboardAvoidingView>
