@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +14,9 @@ import AppRoot from './navigation/AppRoot.jsx';
 export default function App({ adapters, services, navigationRef }) {
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     const { theme } = useObservable(services.devicePreferences);
+
+    // The root unmounts when Android destroys the activity.
+    useEffect(() => () => services.incomingLinks.resetLaunchUrl(), [services]);
 
     if (!areFontsLoaded && !fontError) {
         return null;

@@ -18,3 +18,14 @@ test('holds a URL that arrives without a subscriber', async () => {
 
     expect(await incomingLinks.takePendingUrl()).toBe('trotwell://dogs');
 });
+
+test('returns the launch URL of a second activity', async () => {
+    const links = createFakeLinks();
+    const incomingLinks = createIncomingLinks({ links });
+    await incomingLinks.takePendingUrl();
+
+    incomingLinks.resetLaunchUrl();
+    links.getInitialUrl = async () => 'trotwell://dogs';
+
+    expect(await incomingLinks.takePendingUrl()).toBe('trotwell://dogs');
+});
