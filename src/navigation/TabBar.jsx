@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LiveSessionBar from '../components/live/LiveSessionBar.jsx';
 import AppText from '../components/ui/AppText.jsx';
@@ -11,6 +11,9 @@ import { RADIUS, SPACING } from '../constants/theme.js';
 import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { tabRoutes } from './tabRoutes.js';
+
+// VoiceOver has no tab role, and derives "tab, 1 of 4" from this role on the native parent view.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export default function TabBar({ state, navigation }) {
     const { haptics } = useAdapters();
@@ -34,7 +37,7 @@ export default function TabBar({ state, navigation }) {
             style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
         >
             {isFocused && <LiveSessionBar />}
-            <View role="tablist" style={styles.bar}>
+            <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.bar}>
                 {tabRoutes.map(({ name, icon }, index) => {
                     const isSelected = index === state.index;
                     const color = isSelected ? 'link' : 'secondaryText';

@@ -26,9 +26,9 @@ export default function Avatar({ name, imageUri, size = 40 }) {
             start={GRADIENT_START}
             end={GRADIENT_END}
             style={[styles.circle, shape]}
-            aria-hidden
         >
             <AppText
+                aria-hidden
                 color="onButton"
                 maxFontSizeMultiplier={1}
                 style={[styles.initial, { fontSize: size * 0.42, lineHeight: size * 0.6 }]}
