@@ -10,12 +10,12 @@ import { useObservable } from '../hooks/useObservable.js';
 
 /** Shows the live-session bar under a screen that covers the tabs. The bar then takes over the bottom inset. */
 export default function LiveBarDock({ children }) {
-    const { sessionIds } = useObservable(useServices().recording);
+    const { sessionIds, timedRunIds } = useObservable(useServices().recording);
     const isFocused = useIsFocused();
     const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
     const insets = useSafeAreaInsets();
 
-    const isBarVisible = sessionIds.length > 0 && isFocused && !isKeyboardVisible;
+    const isBarVisible = sessionIds.length + timedRunIds.length > 0 && isFocused && !isKeyboardVisible;
     const screenInsets = useMemo(() => (isBarVisible ? { ...insets, bottom: 0 } : insets), [insets, isBarVisible]);
 
     return (

@@ -508,5 +508,5 @@ test('offers a retry when the storage cannot be read at launch', async () => {
     app.adapters.storage.setFailingReads(false);
     await press('Try again');
 
-    expect(await screen.findByRole('button', { name: /^Dog: Juno/ })).toBeVisible();
+    expect(await screen.findByText('Add Juno’s treadmill')).toBeVisible();
 });
