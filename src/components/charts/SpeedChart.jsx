@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { downsampleSpeeds } from '../../domain/session/downsampleSpeeds.js';
-import { getGait } from '../../domain/session/gait.js';
+import { GAIT_LABELS, getGait } from '../../domain/session/gait.js';
 import { formatClock, formatDuration } from '../../utils/formatDuration.js';
 import { getAxisTicks } from '../../utils/getAxisTicks.js';
 import Chart from './Chart.jsx';
@@ -17,7 +17,6 @@ import ZoneBands from './ZoneBands.jsx';
 const HEADROOM_FACTOR = 1.15;
 const PADDING = { left: 24, right: 33 };
 const COMPACT_PADDING = { ...PADDING, top: 6, bottom: 6 };
-const GAIT_LABELS = { walk: 'Walking', trot: 'Trotting', run: 'Running' };
 
 /**
  * Speed over active time, on the gait `zones` (`{ walkMaxMs, trotMaxMs }`). `avgMs` adds the average line.

@@ -2,7 +2,7 @@ import { toCalendarDate } from '../../utils/calendarDate.js';
 import { getGoalForWeek, isGoalMet } from './weeklyGoal.js';
 import { getWeekRange, getWeekStartDate, listWeekDates, listWeekStartDates } from './weeks.js';
 
-export function sumDistanceM(sessions) {
+function sumDistanceM(sessions) {
     return sessions.reduce((totalM, session) => totalM + session.distanceM, 0);
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import HistoryList from '../../components/sessions/HistoryList.jsx';
 import NoSessionsState from '../../components/sessions/NoSessionsState.jsx';
@@ -44,7 +44,7 @@ export default function HistoryScreen({ route }) {
             headerRight={<BrandMark />}
             isScrollable={false}
         >
-            <View style={[styles.header, !hasSessions && styles.filling]}>
+            <View style={styles.header}>
                 <SyncBanner />
                 {allDogs.length > 1 && (
                     <ChipGroup
@@ -55,23 +55,28 @@ export default function HistoryScreen({ route }) {
                         onChange={(value) => navigation.setParams({ dogId: value })}
                     />
                 )}
-                {status === 'loading' && <LoadingState />}
-                {status === 'error' && <ErrorState onRetry={retry} />}
-                {status === 'ready' && !hasSessions && (
-                    <NoSessionsState
-                        dogs={dogs}
-                        icon="calendar-outline"
-                        title={weekStartDate ? 'No sessions that week' : 'No sessions yet'}
-                        message="Finished runs are listed here, day by day."
-                    />
-                )}
             </View>
-            {hasSessions && <HistoryList sessions={sessions} dogs={dogs} onEndReached={loadMore} />}
+            {hasSessions ? (
+                <HistoryList sessions={sessions} dogs={dogs} onEndReached={loadMore} />
+            ) : (
+                <ScrollView contentContainerStyle={styles.state}>
+                    {status === 'loading' && <LoadingState />}
+                    {status === 'error' && <ErrorState onRetry={retry} />}
+                    {status === 'ready' && (
+                        <NoSessionsState
+                            dogs={dogs}
+                            icon="calendar-outline"
+                            title={weekStartDate ? 'No sessions that week' : 'No sessions yet'}
+                            message="Finished runs are listed here, day by day."
+                        />
+                    )}
+                </ScrollView>
+            )}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-    filling: { flex: 1, paddingBottom: SPACING.xxxl },
+    state: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl },
 });

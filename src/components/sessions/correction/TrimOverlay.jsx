@@ -10,6 +10,7 @@ import Icon from '../../ui/Icon.jsx';
 import { useTrimEdges } from './useTrimEdges.js';
 
 const DRAG_ACTIVATION_DISTANCE = 2;
+const LINE_OVERHANG = 1;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A speed chart's overlay: a draggable handle at each end of the kept part, and a veil over the rest. */
@@ -22,8 +23,8 @@ export default function TrimOverlay({ control, durationSec }) {
 
     return (
         <View style={[styles.layer, { top, height: bottom - top }]}>
-            <View style={[styles.veil, { left, width: startX - left }]} />
-            <View style={[styles.veil, { left: endX, width: right - endX }]} />
+            <View style={[styles.veil, { left: left - LINE_OVERHANG, width: startX - left + LINE_OVERHANG }]} />
+            <View style={[styles.veil, { left: endX, width: right - endX + LINE_OVERHANG }]} />
             <View style={[styles.selection, { left: startX, width: endX - startX }]} />
             <TrimHandle edge={start} icon="chevron-back" />
             <TrimHandle edge={end} icon="chevron-forward" />
