@@ -77,6 +77,7 @@ export default {
         ],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
         '@react-native-community/datetimepicker',
-        'expo-localization',
+        // The text is English only, and Android would otherwise mirror the layout on an Arabic or Hebrew phone.
+        ['expo-localization', { supportsRTL: false }],
     ],
 };

@@ -3,6 +3,7 @@ import { runExpo } from './runExpo.js';
 let infoPlist;
 let manifest;
 let gradleProperties;
+let stringResources;
 
 beforeAll(async () => {
     const { ios, android } = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']))._internal
@@ -10,6 +11,7 @@ beforeAll(async () => {
     infoPlist = ios.infoPlist;
     manifest = android.manifest.manifest;
     gradleProperties = android.gradleProperties;
+    stringResources = android.strings.resources.string;
 });
 
 function listPermissions({ isRemoved }) {
@@ -79,6 +81,10 @@ describe('Android', () => {
 
     test('raises the AsyncStorage limit', () => {
         expect(gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '1024' });
+    });
+
+    test('keeps a left-to-right layout in every locale', () => {
+        expect(stringResources.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
     });
 
     test('excludes the app data from backups', () => {

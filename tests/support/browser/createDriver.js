@@ -22,6 +22,8 @@ export function createDriver(page) {
             () => globalThis.trotwellDev.services.store && globalThis.trotwellDev.navigationRef.isReady(),
         );
         await evaluate(({ services }) => services.sync.download());
+        // download() also resolves after a failed attempt, which the sync service then retries.
+        await page.waitForFunction(() => globalThis.trotwellDev.services.sync.getSnapshot().lastSyncedAt !== null);
     }
 
     async function signInAsNewUser({ isEmailVerified }) {
