@@ -256,6 +256,15 @@ describe('the background permission', () => {
 });
 
 describe('several sessions', () => {
+    test('the treadmill picker names the dog that is on a treadmill', async () => {
+        await recordWalk(20, { setUp: setUpTwoStations });
+
+        await press('Add another dog');
+        await press('Pip', 'radio');
+
+        expect(await screen.findByRole('radio', { name: 'Garage slatmill, In use by Juno' })).toBeOnTheScreen();
+    });
+
     test('a swipe shows the other dog', async () => {
         await recordTwoWalks();
         const contentOffset = { x: Dimensions.get('window').width * 0.4, y: 0 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useFormatter } from '../../context/FormatterContext.jsx';
+import { useServices } from '../../context/ServicesContext.jsx';
 import { formatDiameter } from '../../domain/calibration/rollerSize.js';
 import { useTreadmills } from '../../hooks/useTreadmills.js';
 import BottomSheet from '../ui/BottomSheet.jsx';
@@ -13,8 +14,16 @@ import { describePairing } from './describePairing.js';
 export default function TreadmillPicker({ selectedTreadmillId, onSelect, onClose }) {
     const navigation = useNavigation();
     const formatter = useFormatter();
+    const { recording } = useServices();
     const { treadmills } = useTreadmills();
     const isEmpty = treadmills.length === 0;
+
+    function describeTreadmill(treadmill) {
+        const liveRecording = recording.findRecordingOnTreadmill(treadmill.id);
+        return liveRecording
+            ? `In use by ${liveRecording.name}`
+            : `${formatDiameter(treadmill.rollerDiameterMm, formatter)} · ${describePairing(treadmill).label}`;
+    }
 
     function selectTreadmill(treadmill) {
         onSelect(treadmill);
@@ -35,7 +44,7 @@ export default function TreadmillPicker({ selectedTreadmillId, onSelect, onClose
                         icon="speedometer-outline"
                         tone={treadmill.sensorId ? 'primary' : 'warning'}
                         title={treadmill.nickname}
-                        subtitle={`${formatDiameter(treadmill.rollerDiameterMm, formatter)} · ${describePairing(treadmill).label}`}
+                        subtitle={describeTreadmill(treadmill)}
                         isSelected={treadmill.id === selectedTreadmillId}
                         onPress={() => selectTreadmill(treadmill)}
                     />

@@ -5,7 +5,7 @@ import { createCheckpointStore } from './createCheckpointStore.js';
 import { createLiveRecording } from './createLiveRecording.js';
 import { createResultSaver } from './createResultSaver.js';
 import { listRecordingEvents } from './listRecordingEvents.js';
-import { assertCanStart, buildHeader } from './recordingHeader.js';
+import { assertCanStart, buildHeader, holdsSensor } from './recordingHeader.js';
 import { restoreCheckpoints } from './restoreCheckpoints.js';
 
 const HAPTIC_BY_EVENT_TYPE = { firstStep: 'impact', paused: 'impact' };
@@ -164,6 +164,8 @@ export function createRecordingService(dependencies) {
         startTimedRun: start,
         setTimedRunHandler: resultSaver.setTimedRunHandler,
         getRecording: (id) => recordingsById.get(id)?.observable ?? null,
+        findRecordingOnTreadmill: (treadmillId) =>
+            listSnapshots().find((snapshot) => holdsSensor(snapshot) && snapshot.treadmill.id === treadmillId) ?? null,
         /** The settled samples, without a copy. The array only grows until the recording closes. */
         getSamples: (id) => recordingsById.get(id)?.getSamples() ?? [],
         pause: (id) => recordingsById.get(id)?.handleEvent({ type: 'pause' }),

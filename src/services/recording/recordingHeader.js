@@ -34,6 +34,8 @@ export function buildHeader({ id, name, dog, treadmill, sensorId, workout, durat
     };
 }
 
+export const holdsSensor = ({ status }) => CONNECTED_STATUSES.includes(status);
+
 /** Throws an error with a `reason`, and the other `recording` where there is one, if `header` cannot start. */
 export function assertCanStart(header, { snapshots, isUpdateRequired }) {
     if (isUpdateRequired) {
@@ -42,7 +44,7 @@ export function assertCanStart(header, { snapshots, isUpdateRequired }) {
     if (header.sensorId === null) {
         throw createRecordingError('notPaired', `Treadmill ${header.treadmill.id} has no sensor on this phone`);
     }
-    for (const recording of snapshots.filter(({ status }) => CONNECTED_STATUSES.includes(status))) {
+    for (const recording of snapshots.filter(holdsSensor)) {
         if (header.dog && recording.dog?.id === header.dog.id) {
             const error = createRecordingError('dogBusy', `Dog ${header.dog.id} is in recording ${recording.id}`);
             throw Object.assign(error, { recording });
