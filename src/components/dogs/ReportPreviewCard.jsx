@@ -38,7 +38,10 @@ export default function ReportPreviewCard({ dog, period, sessions }) {
             ) : (
                 <>
                     <View style={styles.figures}>
-                        <Figure value={formatNumber(totals?.sessionCount)} label="Sessions" />
+                        <Figure
+                            value={formatNumber(totals?.sessionCount)}
+                            label={totals?.sessionCount === 1 ? 'Session' : 'Sessions'}
+                        />
                         <Figure value={distance.format(totals?.distanceM, 1)} unit={distance.symbol} label="Distance" />
                         <Figure value={formatTotalTime(totals?.activeSec, { formatNumber })} label="Time" />
                     </View>
