@@ -206,6 +206,19 @@ describe('the remote database', () => {
         await expect(remoteDatabase.fetchPage({ type: 'dog' }, null)).rejects.toMatchObject({ reason: 'offline' });
     });
 
+    test('does not report a write in flight that the server then refuses', async () => {
+        const { phone, dog } = await startPhoneWithDog();
+        const remoteDatabase = openRemoteDatabase(phone, () => true);
+        const reference = { type: 'dog', id: dog.id };
+        const staleWrite = remoteDatabase.writeDocuments([
+            { reference, fields: { name: 'Pip', updatedAt: 1 }, isMerged: true },
+        ]);
+
+        const [record] = await Promise.all([remoteDatabase.fetchRecord(reference), staleWrite.catch(() => {})]);
+
+        expect(record.name).toBe('Juno');
+    });
+
     test('discards an answer that arrives after the account has signed out', async () => {
         const { phone } = await startPhoneWithDog();
         let isSignedIn = true;

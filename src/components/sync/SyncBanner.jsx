@@ -26,6 +26,7 @@ export default function SyncBanner() {
             </Banner>
         );
     }
-    const isBlocked = name === 'offline' || name === 'paused' || (name === 'stalled' && status.items.length > 0);
+    const hasWorkWaiting = status.items.length > 0 || status.firstSync !== null;
+    const isBlocked = name === 'offline' || name === 'paused' || (name === 'stalled' && hasWorkWaiting);
     return isBlocked ? <Banner {...appearance} message={`${title}. ${message}`} /> : null;
 }

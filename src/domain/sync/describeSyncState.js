@@ -7,10 +7,14 @@ export function countItems(items) {
     return formatCount(items.length, items.every(isNewSession) ? 'session' : 'change');
 }
 
-function describeWaitingItems(items) {
-    return items.length === 0
-        ? 'Everything you do is saved on this phone and will upload later.'
-        : `${countItems(items)} ${items.length === 1 ? 'is' : 'are'} saved on this phone and will upload later.`;
+function describeWaitingItems({ items, firstSync }) {
+    if (items.length > 0) {
+        return `${countItems(items)} ${items.length === 1 ? 'is' : 'are'} saved on this phone and will upload later.`;
+    }
+    // Without this, an account that has not downloaded yet looks empty.
+    return firstSync
+        ? 'Dogs and sessions in your account will appear once Trotwell reaches the server.'
+        : 'Everything you do is saved on this phone and will upload later.';
 }
 
 function describeFirstSync({ dogCount, completedDogCount, sessionCount }) {
@@ -32,13 +36,13 @@ export function describeSyncState(status) {
         return { name: 'failed', title: `${countItems(failedItems)} couldn’t upload`, message };
     }
     if (!isOnline) {
-        return { name: 'offline', title: 'You’re offline', message: describeWaitingItems(items) };
+        return { name: 'offline', title: 'You’re offline', message: describeWaitingItems(status) };
     }
     if (hasItems && areUploadsPaused) {
-        return { name: 'paused', title: 'The server isn’t ready for uploads', message: describeWaitingItems(items) };
+        return { name: 'paused', title: 'The server isn’t ready for uploads', message: describeWaitingItems(status) };
     }
     if ((hasItems && isUploadStalled) || isDownloadStalled) {
-        return { name: 'stalled', title: 'Can’t sync right now', message: describeWaitingItems(items) };
+        return { name: 'stalled', title: 'Can’t sync right now', message: describeWaitingItems(status) };
     }
     if (firstSync) {
         return { name: 'firstSync', title: 'Bringing your data to this phone', message: describeFirstSync(firstSync) };

@@ -27,6 +27,10 @@ test.each([
     expect(describeStatus({ items, isOnline: false }).message).toBe(expectedMessage);
 });
 
+test('explains the missing dogs when the first sync cannot reach the server', () => {
+    expect(describeStatus({ firstSync: FIRST_SYNC, isDownloadStalled: true }).message).toContain('will appear once');
+});
+
 test('states the progress of the first sync', () => {
     expect(describeStatus({ firstSync: FIRST_SYNC }).message).toContain('1 of 3 dogs, 240 sessions so far');
 });

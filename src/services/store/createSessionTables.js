@@ -28,9 +28,11 @@ export function createSessionTables({ accountStorage, onSessionsChanged }) {
         const newerSessions = sessions.filter((session) =>
             supersedesRecord('session', session, storedById.get(session.id)),
         );
-        // Samples never change, and they are written first so that no summary exists without them.
-        const addedSessions = newerSessions.filter((session) => isLiveRecord(session) && !storedById.has(session.id));
-        await accountStorage.writeValues(addedSessions.map((session) => [toSamplesKey(session), session.samples]));
+        // Samples are written first, so that no summary exists without them. An acknowledged note carries none.
+        const sessionsWithSamples = newerSessions.filter((session) => 'samples' in session);
+        await accountStorage.writeValues(
+            sessionsWithSamples.map((session) => [toSamplesKey(session), session.samples]),
+        );
         const hasChanged = await table.putRecords(newerSessions.map((session) => omitFields(session, ['samples'])));
         await accountStorage.removeValues(newerSessions.filter((session) => session.deletedAt).map(toSamplesKey));
         return hasChanged;

@@ -14,7 +14,7 @@ const DOG_IDS = ['dog-1', 'dog-2'];
 
 const SESSION = buildServerSession({ id: 'session-1', dogId: 'dog-1', startedAt: START_MILLIS });
 const CORRECTED_SESSION = { ...SESSION, id: 'session-2', dogId: 'dog-2' };
-const WEIGHTS = Array.from({ length: 30 }, (_, index) => ({ id: `weight-${index}`, date: '2026-08-20', kg: 20 }));
+const WEIGHTS = Array.from({ length: 4 }, (_, index) => ({ id: `weight-${index}`, date: '2026-08-20', kg: 20 }));
 
 // A day's use. Every step is atomic for the user, and an acknowledgement changes nothing that they see.
 const STEPS = [
@@ -92,6 +92,18 @@ describe.each([
             expect(await readVisibleData((await phone.restart()).store)).toEqual(expectedData.at(-1));
         });
     });
+});
+
+test.each([1, 2, 3])('a download of three chunks that is killed at write %i can be repeated', async (writeNumber) => {
+    const phone = await openTestStore();
+    const treadmills = Array.from({ length: 60 }, (_, index) => ({ id: `treadmill-${index}`, updatedAt: 1 }));
+    phone.storage.killAtWrite(writeNumber);
+    await expect(phone.store.serverCopy.applyServerRecords('treadmill', null, treadmills)).rejects.toThrow();
+    const { store, restart } = await phone.restart();
+
+    await store.serverCopy.applyServerRecords('treadmill', null, treadmills);
+
+    expect(await (await restart()).store.loadRecords('treadmill')).toEqual(treadmills);
 });
 
 test('a failed write rejects with the reason storage', async () => {

@@ -11,7 +11,7 @@ import { completeInterruptedErasure } from './eraseAccountData.js';
 import { openOutbox } from './openOutbox.js';
 import { openPreferences } from './openPreferences.js';
 import { listUnsentRecords } from './outboxItems.js';
-import { RECORD_TYPES } from './recordTypes.js';
+import { isLiveRecord, RECORD_TYPES } from './recordTypes.js';
 
 const TYPES_LOADED_AT_LAUNCH = ['user', 'dog', 'treadmill', 'share'];
 
@@ -56,10 +56,14 @@ export async function openLocalStore({ storage, clock, userId, deviceId }) {
         }
     }
 
+    function findLoadedRecord(type, id) {
+        const record = collections.hasEntry(type, null) && collections.findRecord({ type, id });
+        return isLiveRecord(record) ? record : undefined;
+    }
+
     function getParentName({ type, parentId }) {
         const { parentType } = RECORD_TYPES[type];
-        const isParentLoaded = parentType && collections.hasEntry(parentType, null);
-        return (isParentLoaded && collections.findRecord({ type: parentType, id: parentId })?.name) || null;
+        return parentType ? (findLoadedRecord(parentType, parentId)?.name ?? null) : null;
     }
 
     await completeInterruptedErasure(accountStorage);
@@ -98,6 +102,9 @@ export async function openLocalStore({ storage, clock, userId, deviceId }) {
             }
             return collections.getObservable(type, parentId);
         },
+
+        /** Returns a top-level record from memory, or undefined if it is deleted or its collection has not loaded. */
+        findLoadedRecord,
 
         subscribeToSessions(listener) {
             sessionListeners.add(listener);

@@ -1,23 +1,12 @@
-const NO_PROGRESS = { dogCount: 0, completedDogCount: 0, sessionCount: 0 };
+export const NO_PROGRESS = { dogCount: 0, completedDogCount: 0, sessionCount: 0 };
 
 /** Returns `pullAccount()`, which pulls every change that the account may read, and updates `status`. */
 export function createAccountPuller({ store, remoteDatabase, pullScope, dogs, competitions, status, clock }) {
     const { serverCopy, userId } = store;
 
-    async function pullOwnRecords() {
-        await Promise.all([pullScope({ type: 'treadmill' }), pullScope({ type: 'workout' })]);
-    }
-
     async function pullUser() {
-        try {
-            const user = await remoteDatabase.fetchRecord({ type: 'user', id: userId });
-            await serverCopy.applyServerRecords('user', null, user ? [user] : []);
-        } catch (error) {
-            // The write in flight is answered soon, and its acknowledgement or refusal updates the record.
-            if (error.reason !== 'unconfirmed') {
-                throw error;
-            }
-        }
+        const user = await remoteDatabase.fetchRecord({ type: 'user', id: userId });
+        await serverCopy.applyServerRecords('user', null, user ? [user] : []);
     }
 
     async function pullContentOfAllDogs(isFirstSync) {
@@ -39,14 +28,16 @@ export function createAccountPuller({ store, remoteDatabase, pullScope, dogs, co
 
     return async function pullAccount() {
         const isFirstSync = (await serverCopy.readLastSyncedAt()) === null;
-        if (isFirstSync) {
-            status.updateSnapshot({ firstSync: NO_PROGRESS });
-        }
         if (await remoteDatabase.fetchRecord({ type: 'deletedAccount', id: userId })) {
             status.updateSnapshot({ isAccountDeleted: true });
             return;
         }
-        await Promise.all([pullUser(), pullOwnRecords(), dogs.pullDogList()]);
+        await Promise.all([
+            pullUser(),
+            pullScope({ type: 'treadmill' }),
+            pullScope({ type: 'workout' }),
+            dogs.pullDogList(),
+        ]);
         await pullContentOfAllDogs(isFirstSync);
         await competitions.pullCompetitions();
 

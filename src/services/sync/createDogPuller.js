@@ -8,16 +8,10 @@ export function createDogPuller({ store, remoteDatabase, pullScope, clock }) {
     // An older answer about a share must not be stored after a newer one.
     const enqueue = createSerialQueue();
 
-    const findRecord = (type, id) =>
-        store
-            .getCollection(type)
-            .getSnapshot()
-            .records.find((record) => record.id === id);
-
     /** Returns the sessions that the user may read as a query scope, or null without access to the dog. */
     function getSessionScope(dogId) {
-        const share = findRecord('share', getShareId(dogId, userId));
-        const role = getDogRole(findRecord('dog', dogId), share, userId, clock.now());
+        const share = store.findLoadedRecord('share', getShareId(dogId, userId));
+        const role = getDogRole(store.findLoadedRecord('dog', dogId), share, userId, clock.now());
         return role && { type: 'session', parentId: dogId, hideBeforeAt: role === 'owner' ? null : share.hideBeforeAt };
     }
 
@@ -48,17 +42,10 @@ export function createDogPuller({ store, remoteDatabase, pullScope, clock }) {
 
     /** A dog that is missing from both lists may have just been handed over or created, so it is read by itself. */
     async function refreshDogOutsideOwnList(dogId, share) {
-        try {
-            if (isShareActive(share, clock.now())) {
-                await storeDog(dogId, await remoteDatabase.fetchRecord({ type: 'dog', id: dogId }), share);
-            } else {
-                await refreshDog(dogId);
-            }
-        } catch (error) {
-            // The write in flight is answered soon, and its acknowledgement or refusal updates the dog.
-            if (error.reason !== 'unconfirmed') {
-                throw error;
-            }
+        if (isShareActive(share, clock.now())) {
+            await storeDog(dogId, await remoteDatabase.fetchRecord({ type: 'dog', id: dogId }), share);
+        } else {
+            await refreshDog(dogId);
         }
     }
 

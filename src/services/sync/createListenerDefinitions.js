@@ -9,9 +9,8 @@ export function createListenerDefinitions({ store, remoteDatabase, dogs, competi
 
     function isOnServer(type, id) {
         const isCreate = (write) => write.type === type && write.id === id && write.operation === 'create';
-        const { records } = store.getCollection(type).getSnapshot();
         const { items } = store.outbox.getSnapshot();
-        return records.some((record) => record.id === id) && !items.some((item) => item.writes.some(isCreate));
+        return Boolean(store.findLoadedRecord(type, id)) && !items.some((item) => item.writes.some(isCreate));
     }
 
     /** Only a pull moves a cursor. Without one, the listener would load the whole collection at once. */

@@ -7,6 +7,7 @@ import {
     getDocsFromServer,
     onSnapshot,
     setDoc,
+    waitForPendingWrites,
     writeBatch,
 } from 'firebase/firestore';
 
@@ -65,6 +66,16 @@ export function createRemoteDatabase({ firestore, clock, userId, isSignedIn }) {
 
     const runQuery = (query) => runRequest(() => getDocsFromServer(query), QUERY_TIMEOUT_MILLIS);
 
+    /** The SDK shows this phone's write in flight as if it had succeeded, so such a document is read again after it. */
+    async function fetchConfirmedDocument(reference) {
+        const snapshot = await runRequest(() => getDocFromServer(getDocument(reference)), DOCUMENT_TIMEOUT_MILLIS);
+        if (isConfirmed(snapshot)) {
+            return snapshot;
+        }
+        await runRequest(() => waitForPendingWrites(firestore), DOCUMENT_TIMEOUT_MILLIS);
+        return fetchConfirmedDocument(reference);
+    }
+
     function listen(target, onServerSnapshot, onError) {
         return onSnapshot(
             target,
@@ -78,13 +89,7 @@ export function createRemoteDatabase({ firestore, clock, userId, isSignedIn }) {
         /** Resolves to the record or its tombstone, or to null if it does not exist or may not be read. */
         async fetchRecord(reference) {
             try {
-                const snapshot = await runRequest(
-                    () => getDocFromServer(getDocument(reference)),
-                    DOCUMENT_TIMEOUT_MILLIS,
-                );
-                if (!isConfirmed(snapshot)) {
-                    throw createReasonError('unconfirmed', `A write to ${reference.type} ${reference.id} is in flight`);
-                }
+                const snapshot = await fetchConfirmedDocument(reference);
                 return snapshot.exists() ? toRecord(reference.type, snapshot) : null;
             } catch (error) {
                 if (error.reason === 'forbidden') {

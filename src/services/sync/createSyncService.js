@@ -1,4 +1,5 @@
 import { createObservable } from '../../utils/createObservable.js';
+import { NO_PROGRESS } from './createAccountPuller.js';
 import { createDownloader } from './createDownloader.js';
 import { createItemSender } from './createItemSender.js';
 import { createRefusalHandler } from './createRefusalHandler.js';
@@ -110,6 +111,11 @@ export function createSyncService({
         uploader.uploadNow();
     }
 
+    async function loadLastSync() {
+        const lastSyncedAt = await store.serverCopy.readLastSyncedAt();
+        status.updateSnapshot({ lastSyncedAt, firstSync: lastSyncedAt === null ? NO_PROGRESS : null });
+    }
+
     const stopFunctions = [
         auth.subscribe(updateConnection),
         network.subscribe(handleNetworkChange),
@@ -124,7 +130,7 @@ export function createSyncService({
         isOnline: network.getSnapshot().isOnline,
         areUploadsPaused: !appConfig.getSnapshot().uploadsEnabled,
     });
-    store.serverCopy.readLastSyncedAt().then((lastSyncedAt) => status.updateSnapshot({ lastSyncedAt }), onError);
+    loadLastSync().catch(onError);
     updateConnection();
 
     return {

@@ -6,8 +6,8 @@ export function monitorRetakenLocks({ store, onError }) {
     const locks = store.getCollection('competitionLock');
 
     function isUnlocked({ failureReason, writes }) {
-        const findLock = () => locks.getSnapshot().records.find(({ id }) => id === getRootReference(writes[0]).id);
-        const lock = failureReason === 'locked' && findLock();
+        const lock =
+            failureReason === 'locked' && store.findLoadedRecord('competitionLock', getRootReference(writes[0]).id);
         return Boolean(lock) && isLockHolder(null, lock, store);
     }
 

@@ -1,4 +1,4 @@
-import { isShareActive } from '../../../functions/shared/roles.js';
+import { getShareId, isShareActive } from '../../../functions/shared/roles.js';
 
 // Timers do not count device sleep or a clock change, so a distant expiry is checked at intervals.
 const MAX_CHECK_INTERVAL_MILLIS = 60_000;
@@ -13,7 +13,7 @@ export function monitorShareExpiry({ store, clock, appState, onError }) {
 
     async function purgeIfAccessEnded(dogId) {
         const dog = await store.serverCopy.readServerRecord({ type: 'dog', id: dogId });
-        const share = shares.getSnapshot().records.find((candidate) => candidate.dogId === dogId);
+        const share = store.findLoadedRecord('share', getShareId(dogId, store.userId));
         if (dog && dog.ownerId !== store.userId && !isShareActive(share, clock.now())) {
             await store.serverCopy.purgeRecord('dog', dogId);
         }

@@ -3,9 +3,12 @@ import { connect, createServer } from 'node:net';
 
 import { parseHost } from '../../support/emulators.js';
 
+const LISTEN_REQUEST_PATTERN = /^\w+ (\S+\/Listen\/channel)\?\S*\bSID=([^&\s]+)/;
+
 /** Starts a TCP proxy in front of one emulator, so that a test can cut a real connection. */
 export async function startLoopbackProxy(emulatorHost) {
     const sockets = new Set();
+    const terminationUrls = new Set();
     let isCut = false;
     let areResponsesDropped = false;
 
@@ -20,6 +23,14 @@ export async function startLoopbackProxy(emulatorHost) {
         });
     }
 
+    // The emulator keeps the listeners of a WebChannel session that was cut, and runs their queries at every later write.
+    function trackListenSession(chunk) {
+        const [, path, sessionId] = chunk.toString('latin1').match(LISTEN_REQUEST_PATTERN) ?? [];
+        if (sessionId) {
+            terminationUrls.add(`http://${emulatorHost}${path}?VER=8&SID=${sessionId}&RID=0&TYPE=terminate`);
+        }
+    }
+
     const server = createServer((clientSocket) => {
         if (isCut) {
             clientSocket.destroy();
@@ -28,7 +39,7 @@ export async function startLoopbackProxy(emulatorHost) {
         const emulatorSocket = connect(parseHost(emulatorHost));
         trackSocket(clientSocket, emulatorSocket);
         trackSocket(emulatorSocket, clientSocket);
-        clientSocket.pipe(emulatorSocket);
+        clientSocket.on('data', trackListenSession).pipe(emulatorSocket);
         emulatorSocket.on('data', (chunk) => areResponsesDropped || clientSocket.write(chunk));
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -52,6 +63,7 @@ export async function startLoopbackProxy(emulatorHost) {
         async close() {
             cut();
             await once(server.close(), 'close');
+            await Promise.all([...terminationUrls].map((url) => fetch(url, { headers: { Connection: 'close' } })));
         },
     };
 }
