@@ -1,3 +1,4 @@
+import { isShareActive } from '../shared/roles.js';
 import { idSchema } from '../shared/schemas/fields.js';
 import { createRefusal } from './support/createRefusal.js';
 import { createShare } from './support/createShare.js';
@@ -14,8 +15,8 @@ function transferShare(transaction, snapshot, claimer) {
         transaction.delete(snapshot.ref);
         return;
     }
-    // A former member can still read their revoked share, so it holds no owner's address.
-    const ownerEmail = share.status === 'active' ? claimer.email : null;
+    // A former member can still read their revoked or expired share, so it omits the new owner's address.
+    const ownerEmail = isShareActive(share, Date.now()) ? claimer.email : null;
     transaction.update(snapshot.ref, toDocument({ ownerId: claimer.userId, ownerEmail, updatedAt: Date.now() }));
 }
 

@@ -2,7 +2,7 @@ import { idSchema } from '../shared/schemas/fields.js';
 import { createRefusal } from './support/createRefusal.js';
 import { database, readRecord, toDocument } from './support/database.js';
 import { defineCallable } from './support/defineCallable.js';
-import { getShareReference, requireDogPermission } from './support/dogAccess.js';
+import { getInvitationReference, getShareReference, requireDogPermission } from './support/dogAccess.js';
 import { resolveShareTerms, shareTermsShape } from './support/shareTerms.js';
 
 const requestShape = { dogId: idSchema, userId: idSchema, ...shareTermsShape };
@@ -16,6 +16,11 @@ export const updateShare = defineCallable({ requestShape }, ({ dogId, userId, ..
         if (share?.status !== 'active') {
             throw createRefusal('not-found', `${reference.path} is missing or revoked`);
         }
-        transaction.update(reference, toDocument({ ...resolveShareTerms(terms, share), updatedAt: Date.now() }));
+        // Accepting an invitation that was sent after the share expired would overwrite these terms.
+        transaction.delete(getInvitationReference(dogId, share.invitedEmail));
+        transaction.update(
+            reference,
+            toDocument({ ...resolveShareTerms(terms, share), ownerEmail: caller.email, updatedAt: Date.now() }),
+        );
     }),
 );

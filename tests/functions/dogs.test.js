@@ -165,7 +165,9 @@ describe('deleteDog', () => {
         });
     });
 
-    test('removes everything under the dog', async () => {
+    test('removes everything under the dog, in several batches', async () => {
+        const sessionEntries = Array.from({ length: 101 }, (unused, index) => [`dogs/${dogId}/sessions/${index}`, {}]);
+        await seedDocuments(Object.fromEntries(sessionEntries));
         await owner.call('deleteDog', { dogId });
 
         expect(await database.doc(`dogs/${dogId}`).listCollections()).toEqual([]);

@@ -98,6 +98,13 @@ describe('claimHandover', () => {
         });
     });
 
+    test("withholds the new owner's address from a member whose share has expired", async () => {
+        await seedDocuments({ [`shares/${dogId}_${member.userId}`]: { expiresAt: STORED_AT } });
+        await claimDog(claimer, code);
+
+        expect((await readShare(member)).ownerEmail).toBeNull();
+    });
+
     test("deletes the claimer's old share", async () => {
         await claimDog(member, code);
 

@@ -256,6 +256,17 @@ describe('updateShare', () => {
         expect((await readShare()).hideBeforeAt).toBe(Date.parse('2026-06-01T00:00Z'));
     });
 
+    test('withdraws an invitation that was sent after the share expired', async () => {
+        await shareDog();
+        await seedDocuments({
+            [`shares/${dogId}_${invitee.userId}`]: { expiresOn: '2026-05-31', expiresAt: STORED_AT },
+        });
+        await inviteToDog(owner, dogId, invitee.email, { role: 'coowner' });
+        await updateShare({ expiresOn: null });
+
+        expect(await listInvitations()).toEqual([]);
+    });
+
     test('renews an expired share', async () => {
         await shareDog();
         await seedDocuments({

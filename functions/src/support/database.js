@@ -3,7 +3,8 @@ import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { BYTES_FIELDS, INSTANT_FIELDS } from '../../shared/records.js';
 
-const BATCH_SIZE = 400;
+// Production caps a commit at 10 MiB, counting deleted documents and their index entries; a session can take 60 KB.
+const BATCH_SIZE = 100;
 
 export const database = getFirestore(initializeApp());
 
