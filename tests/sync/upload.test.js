@@ -271,3 +271,16 @@ describe('when the sign-in expires with three unsent sessions', () => {
         }).toEqual({ dogs: [], sessions: [], items: [], serverSessionIds: sessionIds.slice(0, 1) });
     });
 });
+
+test('a launch at which secure storage yields no token erases nothing', async () => {
+    const { phone, dog } = await startPhoneWithDog();
+    phone.goOffline();
+    await addSession(phone, dog);
+    const listAccountEntries = ({ adapters }) =>
+        adapters.storage.getEntries().filter(([key]) => key.includes(phone.userId));
+    const expectedEntries = listAccountEntries(phone);
+
+    const restartedPhone = await phone.restart({ hasToken: false });
+
+    expect(listAccountEntries(restartedPhone)).toEqual(expectedEntries);
+});

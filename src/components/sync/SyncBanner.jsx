@@ -26,7 +26,6 @@ export default function SyncBanner() {
             </Banner>
         );
     }
-    const hasWorkWaiting = status.items.length > 0 || status.firstSync !== null;
-    const isBlocked = name === 'offline' || name === 'paused' || (name === 'stalled' && hasWorkWaiting);
+    const isBlocked = ['offline', 'paused', 'stalled'].includes(name);
     return isBlocked ? <Banner {...appearance} message={`${title}. ${message}`} /> : null;
 }

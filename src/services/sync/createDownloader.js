@@ -48,9 +48,15 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
     }
 
     async function downloadChangedDogs() {
-        await dogs.pullDogList();
-        // The first sync pulls one dog at a time, to bound its memory and count its progress.
-        await (status.getSnapshot().firstSync ? downloadTask.requestRun() : dogs.pullContentOfChangedDogs());
+        try {
+            await dogs.pullDogList();
+            // The first sync pulls one dog at a time, to bound its memory and count its progress.
+            await (status.getSnapshot().firstSync ? downloadTask.requestRun() : dogs.pullContentOfChangedDogs());
+        } catch (error) {
+            // The full download takes over: it retries, shows in the status, and resumes a dog that is half pulled.
+            onError(error);
+            downloadTask.requestRun();
+        }
     }
 
     const downloadTask = createRetryingTask({ clock, task: downloadAll, canRun: isConnected, onError });
@@ -90,7 +96,7 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
         /** Resolves once the dog list is current. The dogs' sessions follow. */
         async downloadDogs() {
             await dogs.pullDogList();
-            changedDogsTask.runNow();
+            changedDogsTask.requestRun();
         },
 
         /** `isConnected()` must be false already. */
@@ -99,7 +105,6 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
             subscriptions.updateAll();
             cancelScheduledDownload();
             downloadTask.cancelRetry();
-            changedDogsTask.cancelRetry();
         },
     };
 }

@@ -36,13 +36,14 @@ async function signIn(firebase, account) {
 
 /**
  * Starts the app's services, without screens, behind proxies to the Firestore and Functions emulators. The phone signs
- * in to `account`, or to a new one. The result is also a valid first argument for the functions of fixtures.js.
+ * in to `account`, or to a new one, unless `hasToken` is false.
+ * The result is also a valid first argument for the functions of fixtures.js.
  */
-export async function startPhone({ account: existingAccount, storage, isOnline = true } = {}) {
+export async function startPhone({ account: existingAccount, storage, isOnline = true, hasToken = true } = {}) {
     const emulatorHosts = getEmulatorHosts();
     const proxies = await Promise.all([emulatorHosts.firestore, emulatorHosts.functions].map(startLoopbackProxy));
     const firebase = createEmulatorClient({ hosts: { firestore: proxies[0].host, functions: proxies[1].host } });
-    const account = await signIn(firebase, existingAccount);
+    const account = hasToken ? await signIn(firebase, existingAccount) : existingAccount;
     const clock = createPhoneClock();
     const adapters = { ...createFakeAdapters({ clock }), ...(storage && { storage }), createId: randomUUID, firebase };
     const cutConnection = () => proxies.forEach((proxy) => proxy.cut());
@@ -115,7 +116,10 @@ export async function startPhone({ account: existingAccount, storage, isOnline =
         },
     };
     openPhones.add(phone);
-    await waitUntil(() => phone.store && services.auth.getSnapshot().status === 'signedIn');
+    const getAuthStatus = () => services.auth.getSnapshot().status;
+    await waitUntil(() =>
+        hasToken ? phone.store && getAuthStatus() === 'signedIn' : !phone.store && getAuthStatus() === 'expired',
+    );
     return phone;
 }
 
