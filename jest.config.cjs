@@ -1,6 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+// Keeps firebase-admin from looking for a cloud metadata server, whichever test imports it.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 // Packages that publish untranspiled source.
 const TRANSFORMED_PACKAGES = [
     'react-native',
@@ -58,10 +61,12 @@ module.exports = {
             '<rootDir>/src/adapters/**/*.test.js',
             '<rootDir>/{src,dev}/**/*.test.jsx',
         ]),
+        // These tests never write while a listener is open, so they can keep the faster gRPC transport.
+        createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.js']),
         {
-            ...createNodeProject('emulator', ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js']),
+            ...createNodeProject('emulator', ['<rootDir>/tests/{functions,sync}/**/*.test.js']),
             resolver: RESOLVER_PATH,
-            setupFiles: ['<rootDir>/tests/support/setUpNetworking.js'],
+            setupFiles: ['<rootDir>/tests/support/setUpNetworking.js', '<rootDir>/tests/support/adminEnvironment.js'],
         },
         createNativeProject('ios', iosPreset, acceptanceTests),
         createNativeProject('android', androidPreset, acceptanceTests),

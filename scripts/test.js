@@ -14,7 +14,7 @@ import { startTestBackend } from '../dev/stack/startTestBackend.js';
 // Test files that share a Firestore emulator at the same time fail each other's commits with lock timeouts.
 // So the shards run in parallel, each with its own backend and one file at a time.
 const PROJECTS_BY_SHARD = [
-    ['unit', 'emulator', 'native', 'browser'],
+    ['unit', 'rules', 'emulator', 'native', 'browser'],
     ['adapters', 'ios', 'android'],
 ];
 

@@ -1,6 +1,6 @@
 // Usage: npm run screenshots [-- FILTER...] [--scale=2]
 // Runs each scenario whose `file/name` contains a FILTER and writes its captures to docs/screenshots.
-import { mkdirSync, readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -54,6 +54,22 @@ async function runScenario(browser, { id, account = 'owner', run, ...pageOptions
     }
 }
 
+function listOutputFiles() {
+    return readdirSync(OUTPUT_DIRECTORY).map((fileName) => {
+        const filePath = path.join(OUTPUT_DIRECTORY, fileName);
+        const { size, mtimeMs } = statSync(filePath);
+        return { filePath, byteCount: size, modifiedAt: mtimeMs };
+    });
+}
+
+function removeFilesOlderThan(startMillis) {
+    for (const { filePath, modifiedAt } of listOutputFiles()) {
+        if (filePath.endsWith('.jpg') && modifiedAt < startMillis) {
+            rmSync(filePath);
+        }
+    }
+}
+
 await runCommand(async (addCleanup) => {
     const { values, positionals } = parseArgs({
         allowPositionals: true,
@@ -67,6 +83,7 @@ await runCommand(async (addCleanup) => {
     await ensurePreview({ addCleanup });
     mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
+    const startMillis = Date.now();
     let failureCount = 0;
     for (const scenario of scenarios) {
         console.log(scenario.id);
@@ -77,6 +94,13 @@ await runCommand(async (addCleanup) => {
             console.error(`FAILED ${scenario.id}: ${error.message}`);
         }
     }
+
+    const isCompleteSet = positionals.length === 0 && failureCount === 0;
+    if (isCompleteSet) {
+        removeFilesOlderThan(startMillis);
+    }
+    const totalBytes = listOutputFiles().reduce((total, { byteCount }) => total + byteCount, 0);
+    console.log(`${OUTPUT_DIRECTORY} holds ${(totalBytes / 1e6).toFixed(1)} MB`);
     console.log(`${scenarios.length - failureCount} passed, ${failureCount} failed`);
     return failureCount === 0 ? 0 : 1;
 });

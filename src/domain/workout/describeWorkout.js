@@ -3,11 +3,15 @@ import { getWorkoutTotals } from './steps.js';
 
 export const STEP_GAIT_LABELS = { walk: 'Walk', trot: 'Trot', run: 'Run', rest: 'Rest' };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Formats a planned time without rounding it: '30 s', '5 min', '1 min 30 s'. */
 function formatPlannedTime(durationSec) {
     const minutes = Math.floor(durationSec / 60);
     const seconds = Math.round(durationSec % 60);
-    return [minutes > 0 && `${minutes} min`, seconds > 0 && `${seconds} s`].filter(Boolean).join(' ');
+    return [minutes > 0 && `${minutes}${NO_BREAK_SPACE}min`, seconds > 0 && `${seconds}${NO_BREAK_SPACE}s`]
+        .filter(Boolean)
+        .join(' ');
 }
 
 function describeStepTarget({ durationSec, distanceM }, formatter) {

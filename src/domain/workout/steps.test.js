@@ -27,8 +27,8 @@ test('getWorkoutOutline merges the repeats of a workout with hundreds of steps',
 });
 
 test.each([
-    ['km', '1 min 30 s + 400 m · 5 steps · under 18 km/h'],
-    ['mi', '1 min 30 s + 437 yd · 5 steps · under 11.2 mph'],
+    ['km', '1\u00a0min 30\u00a0s + 400 m · 5 steps · under 18 km/h'],
+    ['mi', '1\u00a0min 30\u00a0s + 437 yd · 5 steps · under 11.2 mph'],
 ])('describeWorkout totals time and distance separately in %s', (unitsDistance, expectedText) => {
     const formatter = createFormatter({ languageTag: 'en-GB', unitsDistance, unitsWeight: 'kg' });
 
