@@ -49,7 +49,8 @@ function TrimHandle({ edge, icon }) {
         <GestureDetector gesture={dragGesture}>
             <View
                 accessible
-                role="slider"
+                // iOS maps no trait to role="slider", so VoiceOver could not adjust the handle.
+                accessibilityRole="adjustable"
                 aria-label={`Session ${edge.name}`}
                 aria-valuetext={formatClock(edge.valueSec)}
                 accessibilityActions={ADJUST_ACTIONS}
