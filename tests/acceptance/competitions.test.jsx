@@ -179,6 +179,28 @@ describe('runs', () => {
         expect(screen.getByText('Waiting for the belt to stop')).toBeOnTheScreen();
     });
 
+    test('does not cancel a waiting run without a confirmation', async () => {
+        const app = await renderCompetition('CompetitionRun');
+        await press('Start Juno');
+
+        await press('Cancel this run');
+
+        expect(await screen.findByText('Cancel this run?')).toBeOnTheScreen();
+        expect(app.services.recording.getSnapshot().timedRunIds).toHaveLength(1);
+    });
+
+    test('saves nothing of a cancelled run', async () => {
+        const app = await renderCompetition('CompetitionRun');
+        await startRun(app, 'Start Juno');
+        await app.advanceClock(20_000);
+        await press('Cancel this run');
+
+        await press('Cancel run');
+
+        await screen.findByRole('button', { name: 'Start Juno' });
+        expect((await loadEvent(getContext(app))).runs).toEqual([]);
+    });
+
     test('plays a haptic when the time is up', async () => {
         const app = await renderCompetition('CompetitionRun');
         await startRun(app, 'Start Juno');
@@ -247,6 +269,26 @@ describe('runs', () => {
 });
 
 describe('competition', () => {
+    test('selects the first treadmill when it is added while the editor is open', async () => {
+        const app = await renderApp();
+        await app.navigate('CompetitionEditor');
+        await screen.findByRole('button', { name: 'Treadmill, Choose a treadmill' });
+
+        await act(() => addTreadmill(getContext(app)));
+
+        expect(await screen.findByRole('button', { name: 'Treadmill, Garage slatmill' })).toBeOnTheScreen();
+    });
+
+    test('asks before a running competition takes another roller diameter', async () => {
+        const app = await renderCompetition('CompetitionEditor', { speedsMs: [5] });
+        await act(() => addTreadmill(getContext(app), { nickname: 'Spare mill', rollerDiameterMm: 60 }));
+        await press('Treadmill, Garage slatmill');
+
+        await press(/^Spare mill/, 'radio');
+
+        expect(await screen.findByText(/Later runs are measured with 60 mm/)).toBeOnTheScreen();
+    });
+
     test('refuses a run time above 30 minutes', async () => {
         await renderCompetition('CompetitionEditor');
         await typeText('Time per run', '1801');

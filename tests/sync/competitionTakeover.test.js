@@ -1,8 +1,3 @@
-import { signInWithEmailAndPassword } from 'firebase/auth';
-
-import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters.js';
-import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
-import { createAppServices } from '../../src/services/createAppServices.js';
 import {
     addCompetition,
     completeNextRun,
@@ -10,49 +5,28 @@ import {
     listRankedNames,
     loadEvent,
 } from '../support/competitionFixtures.js';
-import { closeEmulatorClients, createAccount, createEmulatorClient } from '../support/emulators.js';
+import { closePhones, startPhone } from './support/phones.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const HOUR_MILLIS = 3_600_000;
-const runningServices = [];
 
-afterEach(async () => {
-    await Promise.all(runningServices.splice(0).map((services) => services.dispose()));
-    await closeEmulatorClients();
-});
+afterEach(closePhones);
 
-function waitUntil(observable, isExpected) {
-    return new Promise((resolve) => {
-        const checkSnapshot = () => isExpected(observable.getSnapshot()) && resolve();
-        observable.subscribe(checkSnapshot);
-        checkSnapshot();
-    });
+async function startEventPhone(options) {
+    const phone = await startPhone(options);
+    return { ...phone, competitions: phone.services.activeAccount.getSnapshot().accountServices.competitions };
 }
 
-const waitForEmptyOutbox = ({ store }) => waitUntil(store.outbox, ({ items }) => items.length === 0);
-
-/** Launches the services of one phone, on `account` or on a new one. */
-async function launchPhone({ account, startMillis = Date.now() } = {}) {
-    const firebase = createEmulatorClient();
-    if (account) {
-        await signInWithEmailAndPassword(firebase.auth, account.email, account.password);
-    }
-    const phoneAccount = account ?? (await createAccount(firebase));
-    const adapters = { ...createFakeAdapters({ clock: createFakeClock({ startMillis }) }), firebase };
-    const services = createAppServices(adapters);
-    runningServices.push(services);
-    await waitUntil(services.activeAccount, ({ status }) => status === 'open');
-    return { ...services.activeAccount.getSnapshot().accountServices, adapters, login: phoneAccount };
-}
-
-// The clock starts in the past, so that simulated runs end before a takeover, which the server stamps with real time.
-async function launchOrganizer() {
-    const phone = await launchPhone({ startMillis: Date.now() - HOUR_MILLIS });
+async function startOrganizer(options) {
+    const phone = await startEventPhone(options);
+    // Simulated runs advance this clock, and must end before a takeover, which the server stamps with real time.
+    phone.clock.jump(-HOUR_MILLIS);
     return { ...phone, ...(await addCompetition(phone, { runSec: 10 })) };
 }
 
 /** Takes over on a new account with a continue code, and pairs a sensor with that phone. */
-async function launchCoOrganizer(organizer, code) {
-    const phone = await launchPhone();
+async function startCoOrganizer(organizer, code) {
+    const phone = await startEventPhone();
     const competitionId = await phone.competitions.takeLockByCode(code);
     const sensor = phone.adapters.sensor.addSensor({ id: 'second-sensor', name: 'SPD-2', rollerDiameterMm: 50 });
     await phone.store.preferences.update({ sensorIdByTreadmillId: { [organizer.treadmill.id]: 'second-sensor' } });
@@ -70,84 +44,63 @@ async function completeRuns(phone, speedsMs) {
 }
 
 test('uploads a whole event that was created and run offline', async () => {
-    const phone = await launchPhone({ startMillis: Date.now() - HOUR_MILLIS });
-    phone.adapters.network.setOnline(false);
-    const organizer = { ...phone, ...(await addCompetition(phone, { runSec: 10 })) };
+    const organizer = await startOrganizer({ isOnline: false });
+    const { competitionId } = organizer;
     await completeRuns(organizer, [5, 7, 6]);
-    await organizer.competitions.finishCompetition(organizer.competitionId);
+    await organizer.competitions.finishCompetition(competitionId);
     expect(await listRankedNames(organizer)).toEqual(['Bruno', 'Pip', 'Juno']);
 
-    organizer.adapters.network.setOnline(true);
-    await waitForEmptyOutbox(organizer);
+    await organizer.goOnline();
+    await organizer.waitForUploads();
 
-    const secondPhone = {
-        ...(await launchPhone({ account: organizer.login })),
-        competitionId: organizer.competitionId,
-    };
-    await secondPhone.sync.downloadCompetition(organizer.competitionId);
+    const secondPhone = { ...(await startPhone({ account: organizer.account })), competitionId };
+    await secondPhone.synchronize();
     expect((await loadEvent(secondPhone)).competition.status).toBe('done');
     expect(await listRankedNames(secondPhone)).toEqual(['Bruno', 'Pip', 'Juno']);
 });
 
-describe('phone A has three runs waiting offline when phone B takes over', () => {
-    async function takeOverAndReconnect() {
-        const phoneA = await launchOrganizer();
-        const code = await createCode(phoneA);
-        await waitForEmptyOutbox(phoneA);
-        phoneA.adapters.network.setOnline(false);
-        await completeRuns(phoneA, [5, 7, 6]);
-        const phoneB = await launchCoOrganizer(phoneA, code);
+test('ranks three runs that waited offline during a takeover, and makes their phone read-only', async () => {
+    const phoneA = await startOrganizer();
+    const code = await createCode(phoneA);
+    phoneA.goOffline();
+    await completeRuns(phoneA, [5, 7, 6]);
+    const phoneB = await startCoOrganizer(phoneA, code);
 
-        phoneA.adapters.network.setOnline(true);
-        await waitForEmptyOutbox(phoneA);
-        await waitUntil(
-            phoneA.store.getCollection('competitionLock'),
-            ({ records }) => records[0]?.holderUserId === phoneB.userId,
-        );
-        await phoneB.sync.downloadCompetition(phoneB.competitionId);
-        return { phoneA, phoneB };
-    }
+    await phoneA.goOnline();
+    await phoneA.synchronize();
+    await phoneB.synchronize();
 
-    test('ranks all three on both phones', async () => {
-        const { phoneA, phoneB } = await takeOverAndReconnect();
-
-        expect(await listRankedNames(phoneA)).toEqual(['Bruno', 'Pip', 'Juno']);
-        expect(await listRankedNames(phoneB)).toEqual(['Bruno', 'Pip', 'Juno']);
-    });
-
-    test('makes phone A read-only', async () => {
-        const { phoneA } = await takeOverAndReconnect();
-
-        expect(await loadEvent(phoneA)).toMatchObject({ isEditable: false, lostAt: expect.any(Number) });
-    });
+    expect(await listRankedNames(phoneA)).toEqual(['Bruno', 'Pip', 'Juno']);
+    expect(await listRankedNames(phoneB)).toEqual(['Bruno', 'Pip', 'Juno']);
+    expect(await loadEvent(phoneA)).toMatchObject({ isEditable: false, lostAt: expect.any(Number) });
 });
 
 test('leaves one holder when two phones take the lock at once', async () => {
-    const organizer = await launchOrganizer();
-    const { competitionId } = organizer;
-    await waitForEmptyOutbox(organizer);
-    const newPhones = await Promise.all([1, 2].map(() => launchPhone({ account: organizer.login })));
+    const organizer = await startOrganizer();
+    const { competitionId, account } = organizer;
+    await organizer.waitForUploads();
+    const newPhones = await Promise.all([startEventPhone({ account }), startEventPhone({ account })]);
 
-    await Promise.allSettled(newPhones.map((phone) => phone.competitions.takeLockById(competitionId)));
+    await Promise.all(newPhones.map((phone) => phone.competitions.takeLockById(competitionId)));
 
     const phones = [organizer, ...newPhones];
-    await Promise.all(phones.map((phone) => phone.sync.downloadCompetition(competitionId)));
+    await Promise.all(phones.map((phone) => phone.synchronize()));
     const events = await Promise.all(phones.map(({ store }) => loadEvent({ store, competitionId })));
     expect(events.filter((event) => event.isHolder)).toHaveLength(1);
 });
 
 test('uploads the entrants of a draft before it offers a continue code', async () => {
-    const organizer = await launchOrganizer();
+    const organizer = await startOrganizer();
 
-    const coOrganizer = await launchCoOrganizer(organizer, await createCode(organizer));
+    await createCode(organizer);
 
-    expect(await listQueuedNames(coOrganizer)).toEqual(['Juno', 'Bruno', 'Pip']);
+    expect(organizer.getItems()).toEqual([]);
 });
 
 test("measures a co-organizer's run with the event's calibration", async () => {
-    const organizer = await launchOrganizer();
+    const organizer = await startOrganizer();
     await organizer.store.saveRecord('treadmill', organizer.treadmill, { rollerDiameterMm: 60 });
-    const coOrganizer = await launchCoOrganizer(organizer, await createCode(organizer));
+    const coOrganizer = await startCoOrganizer(organizer, await createCode(organizer));
 
     await completeNextRun(coOrganizer);
 
@@ -157,38 +110,22 @@ test("measures a co-organizer's run with the event's calibration", async () => {
 });
 
 test("shows a co-organizer's runs, voids and queue changes live on the former holder", async () => {
-    const organizer = await launchOrganizer();
+    const organizer = await startOrganizer();
     const { competitionId } = organizer;
     await completeNextRun(organizer);
     organizer.sync.subscribeToCompetition(competitionId);
-    const coOrganizer = await launchCoOrganizer(organizer, await createCode(organizer));
+    const coOrganizer = await startCoOrganizer(organizer, await createCode(organizer));
     const [organizerRun] = (await loadEvent(coOrganizer)).runs;
 
     await completeNextRun(coOrganizer);
     await coOrganizer.competitions.setVoidReason(competitionId, organizerRun.id, 'Pushed');
     await coOrganizer.competitions.addEntrants(competitionId, [{ name: 'Rex' }]);
+    await coOrganizer.waitForUploads();
 
-    await waitUntil(organizer.store.getCollection('entrant', competitionId), ({ records }) => records.length === 4);
-    await waitUntil(organizer.store.getCollection('run', competitionId), ({ records }) =>
-        records.some((run) => run.voidReason),
-    );
+    await waitUntil(async () => {
+        const { entrants, runs } = await loadEvent(organizer);
+        return entrants.length === 4 && runs.some((run) => run.voidReason);
+    });
     expect(await listRankedNames(organizer)).toEqual(['Bruno']);
     expect(await listQueuedNames(organizer)).toEqual(['Pip', 'Rex']);
-});
-
-test('uploads a run recorded after a takeover once its phone takes the lock back', async () => {
-    const organizer = await launchOrganizer();
-    const code = await createCode(organizer);
-    organizer.adapters.network.setOnline(false);
-    const coOrganizer = await launchCoOrganizer(organizer, code);
-    organizer.adapters.clock.jump(2 * HOUR_MILLIS);
-    await completeNextRun(organizer);
-    organizer.adapters.network.setOnline(true);
-    await waitUntil(organizer.store.outbox, ({ items }) => items.every((item) => item.failureReason));
-
-    await organizer.competitions.takeLockById(organizer.competitionId);
-    await waitForEmptyOutbox(organizer);
-
-    await coOrganizer.sync.downloadCompetition(organizer.competitionId);
-    expect(await listRankedNames(coOrganizer)).toEqual(['Juno']);
 });

@@ -34,16 +34,15 @@ export default function LiveRun({ event, run }) {
     const { competition, queue, runs } = event;
 
     const [cancelRun] = useAction(async () => {
-        const isConfirmed =
-            run.startedAt === null ||
-            (await confirm({
-                icon: 'close-circle-outline',
-                tone: 'danger',
-                title: 'Cancel this run?',
-                message: `Nothing is saved, and ${run.name} stays in the queue.`,
-                confirmLabel: 'Cancel run',
-                cancelLabel: 'Keep going',
-            }));
+        // It asks before the first step too: this button replaces Start, so a double tap lands on it.
+        const isConfirmed = await confirm({
+            icon: 'close-circle-outline',
+            tone: 'danger',
+            title: 'Cancel this run?',
+            message: `Nothing is saved, and ${run.name} stays in the queue.`,
+            confirmLabel: 'Cancel run',
+            cancelLabel: 'Keep going',
+        });
         if (isConfirmed) {
             await recording.discard(run.id);
         }

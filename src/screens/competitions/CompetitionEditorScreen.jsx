@@ -91,7 +91,12 @@ function CompetitionForm({ event }) {
                     returnKeyType="done"
                 />
                 <DateField control={control} name="date" label="Date" />
-                <EventTreadmillField control={control} name="treadmill" hasRuns={hasRuns} />
+                <EventTreadmillField
+                    control={control}
+                    name="treadmill"
+                    defaultTreadmill={usualTreadmill}
+                    hasRuns={hasRuns}
+                />
             </Card>
             {hasRuns ? (
                 <Banner

@@ -1,6 +1,7 @@
 import { getEventTreadmill, getTreadmillFields } from '../../domain/competition/eventTreadmill.js';
+import { createReasonError } from '../../utils/createReasonError.js';
 import { createEntrantActions } from './createEntrantActions.js';
-import { createEventLoader, createRefusal } from './createEventLoader.js';
+import { createEventLoader } from './createEventLoader.js';
 import { createRunActions } from './createRunActions.js';
 
 /** Every change to a competition goes through this service, which refuses it unless this phone holds the lock. */
@@ -16,7 +17,7 @@ export function createCompetitionService({ store, sync, recording, callFunction,
             (field) => field in changes && changes[field] !== competition[field],
         );
         if (isFormatChanged && (competition.status !== 'draft' || runActions.findRecordingId(id))) {
-            throw createRefusal('format-fixed', `runSec and metric of ${id} are fixed by its first run`);
+            throw createReasonError('format-fixed', `runSec and metric of ${id} are fixed by its first run`);
         }
         await store.saveRecord('competition', { id }, changes);
     }

@@ -1,8 +1,8 @@
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { createEntrantFields } from '../../domain/competition/entrants.js';
 import { planEnqueue, planMove, planNextRound } from '../../domain/competition/queue.js';
+import { createReasonError } from '../../utils/createReasonError.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
-import { createRefusal } from './createEventLoader.js';
 
 export function createEntrantActions({ store, loadHeldEvent, findRecordingId, createId }) {
     // Each plan reads the positions and numbers that the previous one wrote, so two quick taps must not interleave.
@@ -21,7 +21,10 @@ export function createEntrantActions({ store, loadHeldEvent, findRecordingId, cr
             applyPlan(competitionId, ({ entrants }) => {
                 const entrantCount = entrants.length + entries.length;
                 if (entrantCount > LIMITS.entrantCount) {
-                    throw createRefusal('full', `${entrantCount} entrants exceed the limit of ${LIMITS.entrantCount}`);
+                    throw createReasonError(
+                        'full',
+                        `${entrantCount} entrants exceed the limit of ${LIMITS.entrantCount}`,
+                    );
                 }
                 return createEntrantFields(entries, entrants).map((fields) => ({ id: createId(), ...fields }));
             }),
@@ -41,7 +44,7 @@ export function createEntrantActions({ store, loadHeldEvent, findRecordingId, cr
         async deleteEntrant(competitionId, id) {
             const { runs } = await loadHeldEvent(competitionId);
             if (runs.some((run) => run.entrantId === id) || findRecordingId(competitionId)) {
-                throw createRefusal('forbidden', `Entrant ${id} can only be withdrawn once a run has started`);
+                throw createReasonError('forbidden', `Entrant ${id} can only be withdrawn once a run has started`);
             }
             await store.deleteRecord('entrant', { id, parentId: competitionId });
         },

@@ -1,8 +1,5 @@
 import { buildEvent } from '../../domain/competition/buildEvent.js';
-
-export function createRefusal(reason, message) {
-    return Object.assign(new Error(message), { reason });
-}
+import { createReasonError } from '../../utils/createReasonError.js';
 
 export function createEventLoader(store) {
     /** Resolves to the event, or to null when the competition is not on this phone. */
@@ -23,10 +20,10 @@ export function createEventLoader(store) {
     async function loadHeldEvent(competitionId) {
         const event = await loadEvent(competitionId);
         if (!event) {
-            throw createRefusal('not-found', `Competition ${competitionId} does not exist`);
+            throw createReasonError('not-found', `Competition ${competitionId} does not exist`);
         }
         if (!event.isHolder) {
-            throw createRefusal('locked', `Device ${store.deviceId} does not hold the lock of ${competitionId}`);
+            throw createReasonError('locked', `Device ${store.deviceId} does not hold the lock of ${competitionId}`);
         }
         return event;
     }

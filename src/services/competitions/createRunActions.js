@@ -1,7 +1,7 @@
 import { getDogRole, getShareId, hasPermission } from '../../../functions/shared/roles.js';
 import { getEventTreadmill } from '../../domain/competition/eventTreadmill.js';
 import { encodeSamples } from '../../domain/session/sampleCodec.js';
-import { createRefusal } from './createEventLoader.js';
+import { createReasonError } from '../../utils/createReasonError.js';
 
 // The recorder pads a partial run to runSec. Without the padding, activeSec tells the results how much was measured.
 function removeUnmeasuredSamples(samples) {
@@ -28,7 +28,7 @@ export function createRunActions({ store, recording, clock, loadEvent, loadHeldE
     async function startRun(competitionId, entrantId) {
         const { competition, entrants, isEditable } = await loadHeldEvent(competitionId);
         if (!isEditable) {
-            throw createRefusal('forbidden', `Competition ${competitionId} is finished`);
+            throw createReasonError('forbidden', `Competition ${competitionId} is finished`);
         }
         const entrant = entrants.find((record) => record.id === entrantId);
         const status = recording.getRecording(findRecordingId(competitionId))?.getSnapshot().status;
