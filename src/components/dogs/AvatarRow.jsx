@@ -23,5 +23,6 @@ const styles = StyleSheet.create({
         columnGap: SPACING.lg - 2,
         rowGap: SPACING.sm,
     },
-    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+    // With flexShrink, Yoga would give this only flexible child a basis of 0, and the row would never wrap.
+    text: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 });

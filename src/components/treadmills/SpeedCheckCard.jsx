@@ -37,5 +37,6 @@ export default function SpeedCheckCard({ reading, hasDiameter }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.xs },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // With flexShrink, Yoga would give this only flexible child a basis of 0, and the row would never wrap.
+    text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
         alignContent: 'center',
         columnGap: SPACING.md,
     },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // With flexShrink, Yoga would give this only flexible child a basis of 0, and the row would never wrap.
+    text: { flexGrow: 1, maxWidth: '100%' },
     action: { marginVertical: -SPACING.sm },
 });
