@@ -20,7 +20,7 @@ export default function ExpiredSignInBanner({ user }) {
             confirmLabel: 'Remove',
         });
         if (isConfirmed) {
-            await activeAccount.closeAndSignOut(() => eraseAccountData({ storage, userId: user.id }));
+            await activeAccount.closeAndSignOut(user.id, () => eraseAccountData({ storage, userId: user.id }));
         }
     });
 

@@ -12,8 +12,8 @@ export function createAccountActions({ userId, auth, activeAccount, store, sync,
     /** Saves the live sessions. The account's data stays on the phone if any of it has not reached the server. */
     async function signOut() {
         await recording.finishAll();
-        const hasUnsavedRecording = recording.hasLiveRecording();
-        await activeAccount.closeAndSignOut(async () => {
+        const hasUnsavedRecording = recording.hasLiveRecording() || recording.getSnapshot().hasRestoreError;
+        await activeAccount.closeAndSignOut(userId, async () => {
             if (!hasUnsavedRecording && store.getUnsentCount() === 0) {
                 await eraseLocalData();
             }
@@ -21,15 +21,16 @@ export function createAccountActions({ userId, auth, activeAccount, store, sync,
     }
 
     async function runDeletion() {
+        auth.assertCurrentUser(userId);
         await callFunction('deleteAccount', {}, { timeoutMillis: DELETION_TIMEOUT_MILLIS });
         await removeSignIn();
     }
 
     function removeSignIn() {
-        return activeAccount.closeAndSignOut(async () => {
+        return activeAccount.closeAndSignOut(userId, async () => {
             await eraseLocalData();
             // Firebase refuses this without a recent sign-in; the server's marker then repeats it at the next one.
-            await auth.deleteFirebaseUser().catch(() => {});
+            await auth.deleteFirebaseUser(userId).catch(() => {});
         });
     }
 
@@ -47,7 +48,7 @@ export function createAccountActions({ userId, auth, activeAccount, store, sync,
     /** The marker means that another phone deleted the account, or that this one was interrupted while doing so. */
     function completeMarkedDeletion() {
         if (sync.getSnapshot().isAccountDeleted && !deletion) {
-            deletion = runDeletion().catch(() => activeAccount.closeAndSignOut(eraseLocalData));
+            deletion = runDeletion().catch(() => activeAccount.closeAndSignOut(userId, eraseLocalData));
             deletion.catch(crashReporter.reportError);
         }
     }

@@ -57,14 +57,21 @@ export function createActiveAccount({ auth, prepareDevice, openAccountServices, 
         });
     }
 
-    /** Closes the account, runs `onClosed` while nothing can write its data, and signs out. */
-    function closeAndSignOut(onClosed) {
+    /**
+     * Closes the account of `userId`, runs `onClosed` while nothing can write its data, and signs it out.
+     * Another account that has signed in meanwhile stays open.
+     */
+    function closeAndSignOut(userId, onClosed) {
         return enqueue(async () => {
-            await closeAccount();
+            if (getServices()?.userId === userId) {
+                await closeAccount();
+            }
             try {
                 await onClosed();
             } finally {
-                await auth.signOut();
+                if (auth.getSnapshot().user?.id === userId) {
+                    await auth.signOut();
+                }
             }
         });
     }

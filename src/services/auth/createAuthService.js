@@ -105,11 +105,23 @@ export function createAuthService({ firebaseAuth, devicePreferences, clock, cras
         return state.getSnapshot().user;
     }
 
+    /** A slow request can outlast a change of account, and the step after it would then act on the wrong one. */
+    function assertCurrentUser(userId) {
+        if (getFirebaseUser().uid !== userId) {
+            throw createReasonError('unauthenticated', `User ${userId} is no longer the signed-in user`);
+        }
+    }
+
     async function reauthenticate(password) {
         const firebaseUser = getFirebaseUser();
         await runRequest(
             reauthenticateWithCredential(firebaseUser, EmailAuthProvider.credential(firebaseUser.email, password)),
         );
+    }
+
+    async function deleteFirebaseUser(userId) {
+        assertCurrentUser(userId);
+        await runRequest(deleteUser(getFirebaseUser()));
     }
 
     async function signOut() {
@@ -127,7 +139,8 @@ export function createAuthService({ firebaseAuth, devicePreferences, clock, cras
         sendVerificationEmail: async () => runRequest(sendEmailVerification(getFirebaseUser())),
         refreshUser,
         reauthenticate,
-        deleteFirebaseUser: async () => runRequest(deleteUser(getFirebaseUser())),
+        assertCurrentUser,
+        deleteFirebaseUser,
         signOut,
         dispose: () => unsubscribe?.(),
     };

@@ -133,9 +133,16 @@ export function createRecordingService(dependencies) {
         return savesById.get(id) ?? Promise.resolve(null);
     }
 
-    /** Saves every session that has recorded something, and discards the rest. */
+    /** The user chooses whether to keep an incomplete run, and which dog gets a session whose own is unavailable. */
+    function awaitsUserChoice(snapshot) {
+        return isTimedRun(snapshot)
+            ? snapshot.status === 'sensorLost'
+            : snapshot.status !== 'finished' && snapshot.elapsedSec > 0 && !resultSaver.canRecordDog(snapshot.dog.id);
+    }
+
+    /** Saves every result, discards what has none, and leaves a result that awaits the user's choice. */
     async function finishAll() {
-        for (const snapshot of listSnapshots()) {
+        for (const snapshot of listSnapshots().filter((candidate) => !awaitsUserChoice(candidate))) {
             const hasResult = isTimedRun(snapshot) ? snapshot.status === 'saving' : snapshot.elapsedSec > 0;
             await (hasResult ? save(snapshot.id) : end(snapshot.id, 'discarded'));
         }

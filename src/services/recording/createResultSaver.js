@@ -62,6 +62,7 @@ export function createResultSaver({ userId, store, clock, getUserEmail }) {
 
     return {
         setTimedRunHandler,
+        canRecordDog,
         saveResult: (recording, options) =>
             recording.observable.getSnapshot().durationLimitSec === null
                 ? saveSession(recording, options)

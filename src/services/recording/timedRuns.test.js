@@ -112,6 +112,12 @@ describe('a sensor that stays lost for 15 s after the cut-off', () => {
         expect(getStatus()).toBe('sensorLost');
     });
 
+    test('still leaves the choice after finishAll', async () => {
+        await phone.recording.finishAll();
+
+        expect(getStatus()).toBe('sensorLost');
+    });
+
     test('gives the measured part when the organizer accepts it', async () => {
         await phone.recording.finish(id);
 
