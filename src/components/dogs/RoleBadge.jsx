@@ -3,6 +3,6 @@ import Badge from '../ui/Badge.jsx';
 
 const TONE_BY_ROLE = { owner: 'primary', coowner: 'primary', trainer: 'warning', viewer: 'neutral' };
 
-export default function RoleBadge({ role, style }) {
-    return <Badge label={ROLE_LABELS[role]} tone={TONE_BY_ROLE[role]} style={style} />;
+export default function RoleBadge({ role }) {
+    return <Badge label={ROLE_LABELS[role]} tone={TONE_BY_ROLE[role]} />;
 }

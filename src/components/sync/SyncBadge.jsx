@@ -12,7 +12,7 @@ export function getSyncLabel(session) {
     return BADGES_BY_SYNC_STATE[session.syncState]?.label ?? null;
 }
 
-export default function SyncBadge({ session, style }) {
+export default function SyncBadge({ session }) {
     const badge = BADGES_BY_SYNC_STATE[session.syncState];
-    return badge ? <Badge {...badge} style={style} /> : null;
+    return badge ? <Badge {...badge} /> : null;
 }

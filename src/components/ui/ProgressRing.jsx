@@ -4,18 +4,12 @@ import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext.jsx';
 
+const FILL_DURATION_MILLIS = 600;
+
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** A ring filled clockwise to `progress`, from 0 to 1, around `children`. `label` is its spoken summary. */
-export default function ProgressRing({
-    progress,
-    label,
-    size = 112,
-    strokeWidth = 12,
-    tone = 'primary',
-    durationMillis = 600,
-    children,
-}) {
+export default function ProgressRing({ progress, label, size = 112, strokeWidth = 12, tone = 'primary', children }) {
     const { colors, tones } = useTheme();
     const clampedProgress = Math.min(1, Math.max(0, progress));
     const animatedProgress = useSharedValue(0);
@@ -25,8 +19,8 @@ export default function ProgressRing({
 
     useEffect(() => {
         // withTiming jumps to its target when the system's Reduce Motion setting is on.
-        animatedProgress.set(withTiming(clampedProgress, { duration: durationMillis }));
-    }, [animatedProgress, clampedProgress, durationMillis]);
+        animatedProgress.set(withTiming(clampedProgress, { duration: FILL_DURATION_MILLIS }));
+    }, [animatedProgress, clampedProgress]);
 
     const animatedProps = useAnimatedProps(() => ({
         strokeDashoffset: circumference * (1 - animatedProgress.get()),

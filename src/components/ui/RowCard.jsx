@@ -3,9 +3,9 @@ import { SPACING } from '../../constants/theme.js';
 import Card from './Card.jsx';
 import RowList from './RowList.jsx';
 
-export default function RowCard({ children, style }) {
+export default function RowCard({ children }) {
     return (
-        <Card style={[styles.card, style]}>
+        <Card style={styles.card}>
             <RowList>{children}</RowList>
         </Card>
     );

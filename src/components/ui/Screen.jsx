@@ -23,7 +23,6 @@ export default function Screen({
     hasBackdrop = false,
     isScrollable = true,
     footer,
-    refreshControl,
     children,
 }) {
     const styles = useThemedStyles(createStyles);
@@ -51,7 +50,6 @@ export default function Screen({
                     contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.lg : bottomClearance }]}
                     bottomOffset={(footer ? footerHeight : 0) + SPACING.xxxl}
                     keyboardShouldPersistTaps="handled"
-                    refreshControl={refreshControl}
                 >
                     {children}
                 </KeyboardAwareScrollView>
