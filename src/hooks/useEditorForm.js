@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { filterFields } from '../utils/objectFields.js';
 import { useAction } from './useAction.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 
@@ -16,7 +17,7 @@ export function useEditorForm({ schema, defaultValues, onSave, onSaved, getError
     const allowLeave = useLeaveGuard(isDirty);
 
     const [saveValues, isSaving] = useAction(async (values) => {
-        const changedValues = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+        const changedValues = filterFields(values, (name) => dirtyFields[name]);
         const result = await onSave(values, changedValues);
         allowLeave();
         if (onSaved) {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
+import { getCircumferenceM } from '../domain/sensor/getCircumferenceM.js';
 import { monitorSensor } from '../services/sensors/monitorSensor.js';
 
 // Stands in for an unknown diameter, which the meter needs only for its noise limit.
@@ -30,5 +31,5 @@ export function useSensorReading(sensorId, knownDiameterMm) {
     }, [sensors, clock, sensorId, rollerDiameterMm]);
 
     const reading = lastReading.sensorId === sensorId ? lastReading : INITIAL_READING;
-    return { ...reading, revolutionsPerSec: (reading.speedMs * 1000) / (Math.PI * rollerDiameterMm) };
+    return { ...reading, revolutionsPerSec: reading.speedMs / getCircumferenceM(rollerDiameterMm) };
 }

@@ -7,7 +7,7 @@ import { formatClock } from '../utils/formatDuration.js';
 
 const LIVE_ROUTE_NAMES = ['LiveSession', 'LiveOverview'];
 
-/** The ways out of a live session. Each closes the live screens when it ends the last one. */
+/** Returns the actions that end a live session. Each closes the live screens when it ends the last one. */
 export function useSessionExit() {
     const navigation = useNavigation();
     const { haptics } = useAdapters();
@@ -15,7 +15,7 @@ export function useSessionExit() {
     const { confirm } = useDialog();
     const { distance } = useFormatter();
 
-    function leave(nextRoutes) {
+    function closeLiveScreens(nextRoutes) {
         const hasOtherSessions = recording.getSnapshot().sessionIds.length > 0;
         const keptRoutes = navigation
             .getState()
@@ -25,7 +25,9 @@ export function useSessionExit() {
     }
 
     function openSummary({ id, dogId, startedAt }) {
-        leave([{ name: 'SessionSummary', params: { dogId, sessionId: id, startedAt, isJustFinished: true } }]);
+        closeLiveScreens([
+            { name: 'SessionSummary', params: { dogId, sessionId: id, startedAt, isJustFinished: true } },
+        ]);
     }
 
     async function finishSession(recordingId, options) {
@@ -36,7 +38,7 @@ export function useSessionExit() {
 
     async function discardSession(recordingId) {
         await recording.discard(recordingId);
-        leave([]);
+        closeLiveScreens([]);
     }
 
     async function confirmDiscard({ id, name, elapsedSec, distanceM }) {
@@ -54,7 +56,7 @@ export function useSessionExit() {
         }
     }
 
-    /** Opens a session that was saved at the time limit, and takes its card away. */
+    /** Opens a session that was saved at the time limit, and removes its card. */
     async function openSavedSession({ id, dog, startedAt }) {
         await recording.discard(id);
         openSummary({ id, dogId: dog.id, startedAt });

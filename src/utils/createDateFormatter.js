@@ -1,9 +1,8 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseCalendarDate } from './calendarDate.js';
 import { MISSING_VALUE } from './formatDuration.js';
-
-const DAYS_PER_WEEK = 7;
 
 const toDate = (value) => (typeof value === 'string' ? parseCalendarDate(value) : new Date(value));
 
@@ -41,7 +40,7 @@ export function createDateFormatter(languageTag) {
         if (dayCount === 1) {
             return 'Yesterday';
         }
-        if (dayCount > 1 && dayCount < DAYS_PER_WEEK) {
+        if (dayCount > 1 && dayCount < daysInWeek) {
             return formatLongWeekday(value);
         }
         return isSameYear(toDate(value), nowMillis) ? formatShortDate(value) : formatDate(value);

@@ -10,3 +10,8 @@ export function pickFields(object, names) {
 export function omitFields(object, names) {
     return filterFields(object, (name) => !names.includes(name));
 }
+
+/** Returns a copy of `object` in which each field holds `convertValue(value, name)`. */
+export function mapFields(object, convertValue) {
+    return Object.fromEntries(Object.entries(object).map(([name, value]) => [name, convertValue(value, name)]));
+}

@@ -1,5 +1,6 @@
+import { secondsInHour } from 'date-fns/constants';
+
 const METRES_PER_MILE = 1609.344;
-const SECONDS_PER_HOUR = 3600;
 
 function createUnit(symbol, siPerUnit) {
     return { symbol, fromSi: (siValue) => siValue / siPerUnit, toSi: (value) => value * siPerUnit };
@@ -10,13 +11,13 @@ const LENGTH_UNITS = {
         distance: createUnit('km', 1000),
         shortDistance: createUnit('m', 1),
         height: createUnit('cm', 0.01),
-        speed: createUnit('km/h', 1000 / SECONDS_PER_HOUR),
+        speed: createUnit('km/h', 1000 / secondsInHour),
     },
     mi: {
         distance: createUnit('mi', METRES_PER_MILE),
         shortDistance: createUnit('yd', 0.9144),
         height: createUnit('in', 0.0254),
-        speed: createUnit('mph', METRES_PER_MILE / SECONDS_PER_HOUR),
+        speed: createUnit('mph', METRES_PER_MILE / secondsInHour),
     },
 };
 

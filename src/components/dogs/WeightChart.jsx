@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { G } from 'react-native-svg';
 import { VictoryArea, VictoryScatter } from 'victory-native';
 import { useFormatter } from '../../context/FormatterContext.jsx';
@@ -16,7 +17,7 @@ const PADDING = { left: 32 };
 const DOMAIN_MARGIN_RATIO = 0.08;
 const MIN_TICK_GAP_RATIO = 0.3;
 const MAX_MARKER_COUNT = 20;
-const MAX_SHORT_DATE_SPAN_MILLIS = 330 * 24 * 3600 * 1000;
+const MAX_SHORT_DATE_SPAN_MILLIS = 330 * millisecondsInDay;
 
 // Works back from the latest point, which is always labelled.
 function selectDateTicks(points, spanMillis) {

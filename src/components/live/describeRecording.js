@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import { GAIT_LABELS } from '../../domain/session/gait.js';
 import { AUTO_PAUSE_SEC, MAX_SESSION_SEC } from '../../domain/session/recordingLimits.js';
 
@@ -90,7 +92,7 @@ function describeSensorProblem(recording) {
 
 function describeState(recording) {
     if (isSavedAtLimit(recording)) {
-        const message = `A session finishes by itself at ${MAX_SESSION_SEC / 3600} hours. This one is saved.`;
+        const message = `A session finishes by itself at ${MAX_SESSION_SEC / secondsInHour} hours. This one is saved.`;
         return { icon: 'flag', tone: 'success', title: 'Time limit reached', message };
     }
     if (recording.status !== 'paused') {

@@ -5,7 +5,7 @@ import { useAdapters } from '../../context/AdaptersContext.jsx';
 import { useDialog } from '../../context/DialogContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { describeFailure } from '../../domain/sync/describeOutboxItem.js';
-import { countItems } from '../../domain/sync/describeSyncState.js';
+import { formatItemCount } from '../../domain/sync/describeSyncState.js';
 import { useAction } from '../../hooks/useAction.js';
 import { exportOutboxItems } from '../../services/sync/exportOutboxItems.js';
 import AppText from '../ui/AppText.jsx';
@@ -29,7 +29,7 @@ export default function FailedItemsCard({ group: { failureReason, name, sequence
         const isConfirmed = await confirm({
             icon: 'trash',
             tone: 'danger',
-            title: `Discard ${countItems(items)}?`,
+            title: `Discard ${formatItemCount(items)}?`,
             message: 'This phone holds the only copy, and discarding it can’t be undone.',
             confirmLabel: 'Discard',
         });

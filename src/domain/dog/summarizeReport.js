@@ -1,5 +1,8 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import { parseCalendarDate, toCalendarDate } from '../../utils/calendarDate.js';
 import { formatDuration } from '../../utils/formatDuration.js';
+import { sumField } from '../../utils/sumField.js';
 import { findPersonalBests } from '../progress/personalBests.js';
 import { PROGRESS_WEEK_COUNT } from '../progress/summarizeProgress.js';
 import { listWeeklyTotals, sumDistanceByWeek } from '../progress/weeklyTotals.js';
@@ -7,7 +10,6 @@ import { getWeekStartDate, listWeekDates, shiftWeek } from '../progress/weeks.js
 import { estimateEnergyKcal } from '../session/estimateEnergy.js';
 import { listDailyWeights } from './weightEntries.js';
 
-const SECONDS_PER_HOUR = 3600;
 const MIN_DECIMAL_HOURS = 10;
 const SUMMED_FIELDS = ['distanceM', 'activeSec', 'walkSec', 'trotSec', 'runSec'];
 
@@ -15,14 +17,12 @@ const getWeekOfDate = (date) => getWeekStartDate(parseCalendarDate(date));
 
 /** '1 h 5 min', or '159.9 h' for a total whose hours and minutes would not fit a tile. */
 export function formatTotalTime(activeSec, { formatNumber }) {
-    const hours = activeSec / SECONDS_PER_HOUR;
+    const hours = activeSec / secondsInHour;
     return hours >= MIN_DECIMAL_HOURS ? `${formatNumber(hours, 1)} h` : formatDuration(activeSec);
 }
 
 export function sumSessions(sessions) {
-    const totals = Object.fromEntries(
-        SUMMED_FIELDS.map((field) => [field, sessions.reduce((sum, session) => sum + session[field], 0)]),
-    );
+    const totals = Object.fromEntries(SUMMED_FIELDS.map((field) => [field, sumField(sessions, field)]));
     return {
         ...totals,
         sessionCount: sessions.length,
@@ -34,7 +34,7 @@ export function sumSessions(sessions) {
 function listReportWeeks(dog, distanceByWeek, { fromDate, toDate }) {
     const lastWeek = getWeekOfDate(toDate);
     const isLastWeekPartial = toDate < listWeekDates(lastWeek).at(-1);
-    // A long period can begin years before the first session; those empty weeks would squeeze the bars.
+    // A long period can begin years before the first session; those empty weeks would narrow the bars.
     const earliestUsefulWeek = [...distanceByWeek.keys(), shiftWeek(lastWeek, 1 - PROGRESS_WEEK_COUNT)].sort()[0];
     const firstWeek = [getWeekOfDate(fromDate), earliestUsefulWeek].sort().at(-1);
 

@@ -1,3 +1,5 @@
+import { sumField } from '../../utils/sumField.js';
+
 const EVENT_TIMEOUT_SEC = 2;
 // Event times have a resolution of 1/1024 s, which shows in the second decimal of a speed over a shorter span.
 const MIN_SPAN_SEC = 0.8;
@@ -7,8 +9,6 @@ export function createLiveSpeed() {
     let steps = [];
     let unconfirmedMs = null;
     let arrivalSec = -Infinity;
-
-    const sumField = (items, field) => items.reduce((total, item) => total + item[field], 0);
 
     function addStep(step) {
         steps.push(step);

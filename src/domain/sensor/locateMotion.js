@@ -40,8 +40,8 @@ function estimateStartSec(step, nextStep, sinceRestSec) {
     // The roller rests at an unknown angle, so its first count comes after half a revolution on average.
     const distanceM = step.distanceM * (1 - 0.5 / step.revolutionCount);
     const fromStandstillSec = nextStep.intervalSec / (Math.sqrt(1 + nextStep.distanceM / distanceM) - 1);
-    const accelerationMs2 = (2 * distanceM) / fromStandstillSec ** 2;
-    const movingSec = fromStandstillSec - MIN_MOVING_MS / accelerationMs2;
+    const accelerationMPerSec2 = (2 * distanceM) / fromStandstillSec ** 2;
+    const movingSec = fromStandstillSec - MIN_MOVING_MS / accelerationMPerSec2;
 
     const minSec = step.distanceM / nextStep.speedMs;
     // A sensor that is silent at rest still reports its first event within one notification.

@@ -75,9 +75,9 @@ export function createRecorder({ rollerDiameterMm, durationLimitSec = null, rest
         timeline.advance(event);
         // After the app was suspended, a timer can fire before the packets that were queued meanwhile.
         const isLate = timeline.getNowSec() + timeline.getLeadSec() - previousSec > MAX_LAG_SEC;
-        rules.beforeEvent();
+        rules.prepareEvent();
         handlersByType[event.type](event);
-        if (hasStarted && !finalSamples && rules.afterEvent({ isLate }).isComplete) {
+        if (hasStarted && !finalSamples && rules.completeEvent({ isLate }).isComplete) {
             finish();
         }
     }

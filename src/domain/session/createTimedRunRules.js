@@ -1,6 +1,6 @@
 import { MAX_LAG_SEC } from '../sensor/measureStep.js';
 import { MIN_MOVING_MS } from '../sensor/speedLimits.js';
-import { CUT_OFF_WAIT_SEC } from './recordingLimits.js';
+import { CUT_OFF_TIMEOUT_SEC } from './recordingLimits.js';
 
 /** The recorder's rules for a timed run: arming on a still belt, and the cut-off. It never pauses. */
 export function createTimedRunRules({ timeline, tracker, sampler, link, durationLimitSec }) {
@@ -28,13 +28,14 @@ export function createTimedRunRules({ timeline, tracker, sampler, link, duration
 
     function addMotion(motion) {
         // The sensor came back too late for the distance at the cut-off to be interpolated.
-        isPartial ||= motion.startSec < cutOffSec && motion.endSec > cutOffSec + CUT_OFF_WAIT_SEC && !sampler.isFull();
+        isPartial ||=
+            motion.startSec < cutOffSec && motion.endSec > cutOffSec + CUT_OFF_TIMEOUT_SEC && !sampler.isFull();
         if (!isPartial) {
             sampler.addMotion(motion);
         }
     }
 
-    function afterEvent({ isLate }) {
+    function completeEvent({ isLate }) {
         sampler.addStandstill(tracker.getSettledSec());
         if (isPartial || sampler.isFull() || tracker.getRestingUntilSec() >= cutOffSec) {
             return { isComplete: true };
@@ -43,11 +44,11 @@ export function createTimedRunRules({ timeline, tracker, sampler, link, duration
         if (isLate || overtimeSec < MAX_LAG_SEC) {
             return { isComplete: false };
         }
-        if (tracker.isSilentAtRest() && getSilenceSec() >= CUT_OFF_WAIT_SEC) {
+        if (tracker.isSilentAtRest() && getSilenceSec() >= CUT_OFF_TIMEOUT_SEC) {
             return { isComplete: true };
         }
         const hasJustReturned = timeline.getNowSec() - link.lastPacketSec < MAX_LAG_SEC;
-        isPartial = overtimeSec >= CUT_OFF_WAIT_SEC && !hasJustReturned;
+        isPartial = overtimeSec >= CUT_OFF_TIMEOUT_SEC && !hasJustReturned;
         return { isComplete: isPartial };
     }
 
@@ -57,8 +58,8 @@ export function createTimedRunRules({ timeline, tracker, sampler, link, duration
         addMotion,
         pause() {},
         resume() {},
-        beforeEvent: armWhenStill,
-        afterEvent,
+        prepareEvent: armWhenStill,
+        completeEvent,
         getElapsedSec: () => sampler.getElapsedSec(timeline.getNowSec()),
         getFinalSec: () => durationLimitSec,
         // Until the belt is seen to move, there is nothing for the organizer to wait for.

@@ -67,7 +67,7 @@ export function createTrainingRules({ timeline, tracker, sampler, isRestored }) 
         }
     }
 
-    function afterEvent({ isLate }) {
+    function completeEvent({ isLate }) {
         confirmStandstill(tracker.getSettledSec());
         sampler.addStandstill(tracker.getSettledSec());
         const isAtLimit = getElapsedSec() >= MAX_SESSION_SEC;
@@ -86,8 +86,8 @@ export function createTrainingRules({ timeline, tracker, sampler, isRestored }) 
         addMotion,
         pause,
         resume,
-        beforeEvent() {},
-        afterEvent,
+        prepareEvent() {},
+        completeEvent,
         getElapsedSec,
         getFinalSec: getElapsedSec,
         getStatusBeforeStart: () => 'waiting',

@@ -3,13 +3,13 @@ import { formatCount } from '../../utils/formatCount.js';
 const isNewSession = ({ writes: [write] }) => write.type === 'session' && write.operation === 'create';
 
 /** Returns '1 session' or '3 changes'. */
-export function countItems(items) {
+export function formatItemCount(items) {
     return formatCount(items.length, items.every(isNewSession) ? 'session' : 'change');
 }
 
 function describeWaitingItems({ items, firstSync }) {
     if (items.length > 0) {
-        return `${countItems(items)} ${items.length === 1 ? 'is' : 'are'} saved on this phone and will upload later.`;
+        return `${formatItemCount(items)} ${items.length === 1 ? 'is' : 'are'} saved on this phone and will upload later.`;
     }
     // Without this, an account that has not downloaded yet looks empty.
     return firstSync
@@ -33,7 +33,7 @@ export function describeSyncState(status) {
 
     if (failedItems.length > 0) {
         const message = `${failedItems.length === 1 ? 'It is' : 'They are'} still saved on this phone.`;
-        return { name: 'failed', title: `${countItems(failedItems)} couldn’t upload`, message };
+        return { name: 'failed', title: `${formatItemCount(failedItems)} couldn’t upload`, message };
     }
     if (!isOnline) {
         return { name: 'offline', title: 'You’re offline', message: describeWaitingItems(status) };
@@ -48,7 +48,7 @@ export function describeSyncState(status) {
         return { name: 'firstSync', title: 'Bringing your data to this phone', message: describeFirstSync(firstSync) };
     }
     if (hasItems || isDownloading) {
-        const message = hasItems ? `Uploading ${countItems(items)}.` : 'Checking for changes from other phones.';
+        const message = hasItems ? `Uploading ${formatItemCount(items)}.` : 'Checking for changes from other phones.';
         return { name: 'syncing', title: 'Syncing', message };
     }
     return { name: 'synced', title: 'Everything is synced', message: 'All your changes are safe in your account.' };

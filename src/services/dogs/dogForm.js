@@ -4,6 +4,7 @@ import { LIMITS } from '../../../functions/shared/limits.js';
 import { DEFAULT_THRESHOLDS, dogSchema } from '../../../functions/shared/schemas/dog.js';
 import { getWeeklyGoalChanges } from '../../domain/progress/weeklyGoal.js';
 import { createDecimalSchema } from '../../utils/createDecimalSchema.js';
+import { mapFields } from '../../utils/objectFields.js';
 import { saveDogPhoto } from './dogPhoto.js';
 
 export function createShoulderHeightSchema(formatter) {
@@ -54,7 +55,7 @@ export function getDogFormValues(dog, photoJpeg, formatter) {
 export async function saveDogForm({ store, dogId, dog, changedValues, nowMillis }) {
     const { photoJpeg, weeklyGoalM, ...fields } = changedValues;
     const changes = {
-        ...Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, value === '' ? null : value])),
+        ...mapFields(fields, (value) => (value === '' ? null : value)),
         ...(weeklyGoalM === undefined ? {} : getWeeklyGoalChanges(dog, weeklyGoalM, nowMillis)),
     };
 

@@ -68,7 +68,7 @@ export function createRecordingService(dependencies) {
     function saveIfAtLimit(snapshot) {
         if (snapshot.status === 'saving' && !savesById.has(snapshot.id)) {
             // A session stays listed, so that its card can say why it ended. hasSaveError shows a failure.
-            save(snapshot.id, { staysListed: !isTimedRun(snapshot) }).catch(reportError);
+            saveRecording(snapshot.id, { staysListed: !isTimedRun(snapshot) }).catch(reportError);
         }
     }
 
@@ -88,7 +88,7 @@ export function createRecordingService(dependencies) {
         saveIfAtLimit(recording.observable.getSnapshot());
     }
 
-    function start({ id = createId(), ...options }) {
+    function startRecording({ id = createId(), ...options }) {
         const sensorId =
             options.sensorId ?? store.preferences.getSnapshot().sensorIdByTreadmillId[options.treadmill.id];
         const header = buildHeader({ ...options, id, sensorId });
@@ -97,7 +97,7 @@ export function createRecordingService(dependencies) {
         return id;
     }
 
-    function end(id, status, { staysListed = false } = {}) {
+    function endRecording(id, status, { staysListed = false } = {}) {
         checkpoints.removeCheckpoint(id).catch(reportError);
         recordingsById.get(id)?.close(status);
         if (!staysListed && recordingsById.delete(id)) {
@@ -110,7 +110,7 @@ export function createRecordingService(dependencies) {
         recording.setFlags({ hasSaveError: false });
         try {
             const session = await resultSaver.saveResult(recording, options);
-            end(id, 'finished', options);
+            endRecording(id, 'finished', options);
             return session;
         } catch (error) {
             recording.setFlags({ hasSaveError: true });
@@ -121,7 +121,7 @@ export function createRecordingService(dependencies) {
     }
 
     /** Concurrent calls share one save. */
-    function save(id, options = {}) {
+    function saveRecording(id, options = {}) {
         const recording = recordingsById.get(id);
         if (recording && !savesById.has(id)) {
             // Deferred, so that the entry exists before closing the recorder reports the 'saving' status.
@@ -144,11 +144,11 @@ export function createRecordingService(dependencies) {
     async function finishAll() {
         for (const snapshot of listSnapshots().filter((candidate) => !awaitsUserChoice(candidate))) {
             const hasResult = isTimedRun(snapshot) ? snapshot.status === 'saving' : snapshot.elapsedSec > 0;
-            await (hasResult ? save(snapshot.id) : end(snapshot.id, 'discarded'));
+            await (hasResult ? saveRecording(snapshot.id) : endRecording(snapshot.id, 'discarded'));
         }
     }
 
-    async function restore() {
+    async function restoreRecordings() {
         const errors = await restoreCheckpoints({
             checkpoints,
             store,
@@ -163,12 +163,12 @@ export function createRecordingService(dependencies) {
     return {
         subscribe: state.subscribe,
         getSnapshot: state.getSnapshot,
-        whenRestored: restore(),
+        whenRestored: restoreRecordings(),
         hasLiveRecording: () => listSnapshots().some(({ status }) => status !== 'finished'),
-        retryRestore: restore,
+        retryRestore: restoreRecordings,
         retryKeepAlive: backgroundGuard.retry,
-        startSession: start,
-        startTimedRun: start,
+        startSession: startRecording,
+        startTimedRun: startRecording,
         setTimedRunHandler: resultSaver.setTimedRunHandler,
         getRecording: (id) => recordingsById.get(id)?.observable ?? null,
         findRecordingOnTreadmill: (treadmillId) =>
@@ -184,10 +184,10 @@ export function createRecordingService(dependencies) {
             return { activeSec: samples.length, finalStandstillSec: countFinalStandstillSec(samples) };
         },
         /** Resolves to the saved session. options: { keepsFinalStandstill = false, dog = the recorded dog }. */
-        finish: save,
+        finish: saveRecording,
         finishAll,
         /** Removes a recording without saving it, or a session that was saved at the limit from the list. */
-        discard: async (id) => end(id, 'discarded'),
+        discard: async (id) => endRecording(id, 'discarded'),
 
         subscribeToEvents(listener) {
             eventListeners.add(listener);

@@ -1,7 +1,8 @@
 import { getDogRole, hasPermission } from '../../../functions/shared/roles.js';
 import { buildSession } from '../../domain/session/buildSession.js';
 import { countFinalStandstillSec, summarizeSamples } from '../../domain/session/summarizeSamples.js';
-import { createRecordingError, pickDogFields } from './recordingHeader.js';
+import { createReasonError } from '../../utils/createReasonError.js';
+import { pickDogFields } from './recordingHeader.js';
 
 /** Saves a closed recording: a session to the store, a timed run through the registered handler. */
 export function createResultSaver({ userId, store, clock, getUserEmail }) {
@@ -27,7 +28,7 @@ export function createResultSaver({ userId, store, clock, getUserEmail }) {
         const snapshot = recording.observable.getSnapshot();
         const sessionDog = dog ? pickDogFields(dog) : snapshot.dog;
         if (!canRecordDog(sessionDog.id)) {
-            throw createRecordingError('dogUnavailable', `User ${userId} may not record dog ${sessionDog.id}`);
+            throw createReasonError('dogUnavailable', `User ${userId} may not record dog ${sessionDog.id}`);
         }
         const allSamples = recording.copyAllSamples();
         const droppedSec = keepsFinalStandstill ? 0 : countFinalStandstillSec(allSamples);

@@ -1,5 +1,5 @@
 const TICK_MILLIS = 1000;
-// Lands just after the clock's second changes, so the display never skips or repeats one.
+// Each tick fires just after the clock's second changes, so the display never skips or repeats one.
 const TICK_OFFSET_MILLIS = 5;
 
 /**

@@ -1,10 +1,7 @@
 import { DEFAULT_ZONES } from '../../domain/session/gait.js';
+import { createReasonError } from '../../utils/createReasonError.js';
 
 const CONNECTED_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
-
-export function createRecordingError(reason, message) {
-    return Object.assign(new Error(message), { reason });
-}
 
 export function pickDogFields({ id, name, photoPath = null, walkMaxMs, trotMaxMs }) {
     return {
@@ -39,18 +36,18 @@ export const holdsSensor = ({ status }) => CONNECTED_STATUSES.includes(status);
 /** Throws an error with a `reason`, and the other `recording` where there is one, if `header` cannot start. */
 export function assertCanStart(header, { snapshots, isUpdateRequired }) {
     if (isUpdateRequired) {
-        throw createRecordingError('updateRequired', 'The app version is below minimumAppVersion');
+        throw createReasonError('updateRequired', 'The app version is below minimumAppVersion');
     }
     if (header.sensorId === null) {
-        throw createRecordingError('notPaired', `Treadmill ${header.treadmill.id} has no sensor on this phone`);
+        throw createReasonError('notPaired', `Treadmill ${header.treadmill.id} has no sensor on this phone`);
     }
     for (const recording of snapshots.filter(holdsSensor)) {
         if (header.dog && recording.dog?.id === header.dog.id) {
-            const error = createRecordingError('dogBusy', `Dog ${header.dog.id} is in recording ${recording.id}`);
+            const error = createReasonError('dogBusy', `Dog ${header.dog.id} is in recording ${recording.id}`);
             throw Object.assign(error, { recording });
         }
         if (recording.sensorId === header.sensorId || recording.treadmill.id === header.treadmill.id) {
-            const error = createRecordingError('sensorBusy', `The sensor is in use by recording ${recording.id}`);
+            const error = createReasonError('sensorBusy', `The sensor is in use by recording ${recording.id}`);
             throw Object.assign(error, { recording });
         }
     }

@@ -5,7 +5,7 @@ import { isLiveRecord } from './recordTypes.js';
 import { createMonthFilter, getMonthKey, getMonthRange } from './sessionMonths.js';
 
 const compareNewestFirst = (left, right) => right.startedAt - left.startedAt || (left.id < right.id ? -1 : 1);
-const withoutSamples = (session) => ('samples' in session ? omitFields(session, ['samples']) : session);
+const omitSamples = (session) => ('samples' in session ? omitFields(session, ['samples']) : session);
 
 /** Reads sessions as the user sees them. Each query reads only the months that it needs. */
 export function createSessionQueries({ sessionTables, getOutboxSnapshot }) {
@@ -33,7 +33,7 @@ export function createSessionQueries({ sessionTables, getOutboxSnapshot }) {
 
     async function readMonthSessions(dogId, month) {
         const records = await readMonthRecords(dogId, month);
-        return records.filter(isLiveRecord).map(withoutSamples).sort(compareNewestFirst);
+        return records.filter(isLiveRecord).map(omitSamples).sort(compareNewestFirst);
     }
 
     return {

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createFakeStorage } from '../../../dev/fakes/createFakeStorage.js';
 import { addDog, addSession } from '../../../tests/support/fixtures.js';
 import {
@@ -8,7 +10,6 @@ import {
 } from '../../../tests/support/testStore.js';
 import { eraseAccountData } from './eraseAccountData.js';
 
-const DAY_MILLIS = 86_400_000;
 const START_MILLIS = Date.UTC(2026, 7, 20);
 const DOG_IDS = ['dog-1', 'dog-2'];
 
@@ -197,7 +198,7 @@ describe('launch', () => {
         const sessions = Array.from({ length: sessionCount }, (_, index) => ({
             ...SESSION,
             id: `session-${index}`,
-            startedAt: START_MILLIS - index * DAY_MILLIS,
+            startedAt: START_MILLIS - index * millisecondsInDay,
         }));
         await phone.store.serverCopy.applyServerRecords('dog', null, [dog]);
         await phone.store.serverCopy.applyServerRecords('session', dog.id, sessions);

@@ -14,7 +14,7 @@ export async function eraseAccountData({ storage, userId }) {
     await removeAllKeys(accountStorage);
 }
 
-/** Completes an erasure that a kill interrupted. Its leftover cursors would skip records that are gone. */
+/** Completes an erasure that a kill interrupted. Its remaining cursors would skip records that are gone. */
 export async function completeInterruptedErasure(accountStorage) {
     if (await accountStorage.readValue(ERASURE_MARKER_KEY, Boolean)) {
         await removeAllKeys(accountStorage);

@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
+import { mapFields } from '../../utils/objectFields.js';
 import { createAccountStorage } from './createAccountStorage.js';
 import { createCollections } from './createCollections.js';
 import { createLocalEdits } from './createLocalEdits.js';
@@ -32,11 +33,11 @@ export async function openLocalStore({ storage, clock, userId, deviceId }) {
     }
 
     function makeExclusive(operations) {
-        return Object.fromEntries(
-            Object.entries(operations).map(([name, operation]) => [
-                name,
-                (...args) => runExclusively(() => operation(...args)),
-            ]),
+        return mapFields(
+            operations,
+            (operation) =>
+                (...args) =>
+                    runExclusively(() => operation(...args)),
         );
     }
 

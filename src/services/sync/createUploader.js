@@ -3,12 +3,13 @@ import { createRetryingTask } from './createRetryingTask.js';
 
 const STALL_TIMEOUT_MILLIS = 20_000;
 
-// The server answered and said no, so sending the same request again is pointless.
+// These reasons are definitive answers of the server, so a retry of the same request fails too.
 const REFUSAL_REASONS = ['forbidden', 'invalid', 'locked', 'not-found', 'stale'];
 
 /** Sends the outbox in order, one item at a time, while `canUpload()`. */
 export function createUploader({ store, itemSender, handleRefusal, clock, canUpload, onStallChanged, onError }) {
     const { outbox } = store;
+    const getNextItem = () => findNextItem(outbox.getSnapshot().items);
     let cancelStallTimer = null;
 
     function reportStall() {
@@ -38,7 +39,7 @@ export function createUploader({ store, itemSender, handleRefusal, clock, canUpl
     }
 
     async function uploadItems(resetBackoff) {
-        for (let item; (item = findNextItem(outbox.getSnapshot().items));) {
+        for (let item = getNextItem(); item; item = getNextItem()) {
             const isDirect = await itemSender.isSentDirectly(item);
             if (!canUpload()) {
                 return;

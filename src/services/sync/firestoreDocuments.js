@@ -1,7 +1,7 @@
 import { Bytes, serverTimestamp, Timestamp } from 'firebase/firestore';
 
 import { BYTES_FIELDS, INSTANT_FIELDS } from '../../../functions/shared/records.js';
-import { omitFields } from '../../utils/objectFields.js';
+import { mapFields, omitFields } from '../../utils/objectFields.js';
 
 export function getCollectionPath({ type, parentId }, userId) {
     return {
@@ -20,10 +20,6 @@ export function getCollectionPath({ type, parentId }, userId) {
         competitionLock: 'competitionLocks',
         deletedAccount: 'deletedAccounts',
     }[type];
-}
-
-function mapFields(object, convertValue) {
-    return Object.fromEntries(Object.entries(object).map(([name, value]) => [name, convertValue(value, name)]));
 }
 
 // Whole milliseconds survive the round trip exactly, and the rules compare a tombstone's startedAt for equality.

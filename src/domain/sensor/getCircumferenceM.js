@@ -1,0 +1,3 @@
+export function getCircumferenceM(rollerDiameterMm) {
+    return (Math.PI * rollerDiameterMm) / 1000;
+}

@@ -1,0 +1,3 @@
+export function sumField(items, field) {
+    return items.reduce((total, item) => total + item[field], 0);
+}
