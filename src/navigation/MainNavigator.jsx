@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePushToasts } from '../hooks/usePushToasts.js';
+import { bindActionsToSource } from './bindActionsToSource.js';
 import LiveBarDock from './LiveBarDock.jsx';
 import ScreenBoundary from './ScreenBoundary.jsx';
 import { stackRoutes } from './stackRoutes.js';
@@ -15,7 +16,7 @@ export default function MainNavigator() {
     usePushToasts();
 
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={bindActionsToSource}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {stackRoutes.map(({ name, component, options, hidesLiveBar }) => (
                 <Stack.Screen

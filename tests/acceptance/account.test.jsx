@@ -459,6 +459,44 @@ describe('a push message', () => {
     });
 });
 
+describe('a request that ends after the user has moved on', () => {
+    /** Submits a continue code, and returns the app and a function that delivers the server's answer. */
+    async function startSlowTakeover() {
+        const app = await renderApp();
+        let resolveTakeover;
+        jest.spyOn(app.services.competitions, 'takeLockByCode').mockReturnValue(
+            new Promise((resolve) => {
+                resolveTakeover = resolve;
+            }),
+        );
+        await app.navigate('ContinueCode');
+        await typeText('Continue code', 'ABC-234');
+        await press('Continue on this phone');
+        await press('Take over');
+        return { app, finishTakeover: () => act(async () => resolveTakeover('competition-id')) };
+    }
+
+    const listRouteNames = (app) => app.navigationRef.getRootState().routes.map(({ name }) => name);
+
+    test('does not replace the tabs', async () => {
+        const { app, finishTakeover } = await startSlowTakeover();
+        await press('Back');
+
+        await finishTakeover();
+
+        expect(listRouteNames(app)).toEqual(['Tabs']);
+    });
+
+    test('does not replace a screen that was opened above its own', async () => {
+        const { app, finishTakeover } = await startSlowTakeover();
+        await app.navigate('Units');
+
+        await finishTakeover();
+
+        expect(listRouteNames(app)).toEqual(['Tabs', 'Competition', 'Units']);
+    });
+});
+
 describe('an error in a screen', () => {
     async function crashScreen(app) {
         const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
