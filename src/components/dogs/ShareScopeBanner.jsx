@@ -7,7 +7,7 @@ export default function ShareScopeBanner({ dog }) {
     const { formatDate } = useFormatter();
     const share = useDogShare(dog);
     const limits = [
-        share?.hideBefore && `You can see sessions from ${formatDate(share.hideBefore)} on.`,
+        share?.hideBeforeAt && `You can see sessions from ${formatDate(share.hideBeforeAt)} on.`,
         share?.expiresOn && `Your access lasts through ${formatDate(share.expiresOn)}.`,
     ].filter(Boolean);
 

@@ -23,10 +23,16 @@ export function resolvePeriod({ preset, fromDate, toDate }, todayMillis) {
     };
 }
 
-/** Starts the period no earlier than a member's `hideBefore`, so that hidden weeks are not reported as empty. */
-export function limitPeriod(period, hideBefore) {
-    if (!hideBefore || (period.fromDate !== null && period.fromDate >= hideBefore)) return period;
-    return { ...period, fromDate: hideBefore < period.toDate ? hideBefore : period.toDate };
+/**
+ * Starts the period no earlier than the local day of a member's `hideBeforeAt`, so that hidden weeks are not reported
+ * as empty. That day can precede the share's `hideBefore`, which is a date in the owner's time zone.
+ */
+export function limitPeriod(period, hideBeforeAt) {
+    if (hideBeforeAt === null) return period;
+
+    const firstDate = toCalendarDate(hideBeforeAt);
+    if (period.fromDate !== null && period.fromDate >= firstDate) return period;
+    return { ...period, fromDate: firstDate < period.toDate ? firstDate : period.toDate };
 }
 
 /** Returns the period's bounds: `fromMillis` is inclusive and `toMillis` exclusive. */

@@ -17,11 +17,14 @@ test('the range includes the whole of toDate', () => {
 });
 
 test.each([
-    [null, '2026-08-10', '2026-08-10'],
-    ['2026-08-03', '2026-08-10', '2026-08-10'],
-    ['2026-08-17', '2026-08-10', '2026-08-17'],
-    ['2026-08-03', '2026-09-01', '2026-08-28'],
+    [null, '2026-08-10T00:00', '2026-08-10'],
+    ['2026-08-03', '2026-08-10T00:00', '2026-08-10'],
+    ['2026-08-03', '2026-08-09T11:00', '2026-08-09'],
+    ['2026-08-17', '2026-08-10T00:00', '2026-08-17'],
+    ['2026-08-03', '2026-09-01T00:00', '2026-08-28'],
     ['2026-08-03', null, '2026-08-03'],
-])('fromDate %s with hideBefore %s becomes %s', (fromDate, hideBefore, expectedFromDate) => {
-    expect(limitPeriod({ fromDate, toDate: '2026-08-28' }, hideBefore).fromDate).toBe(expectedFromDate);
+])('fromDate %s with hideBeforeAt at local %s becomes %s', (fromDate, localTime, expectedFromDate) => {
+    const hideBeforeAt = localTime && new Date(localTime).getTime();
+
+    expect(limitPeriod({ fromDate, toDate: '2026-08-28' }, hideBeforeAt).fromDate).toBe(expectedFromDate);
 });

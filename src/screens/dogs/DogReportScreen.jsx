@@ -15,7 +15,7 @@ import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { getPeriodRange, limitPeriod, resolvePeriod } from '../../domain/dog/reportPeriod.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useDogShare } from '../../hooks/useDogShare.js';
+import { useHideBeforeAt } from '../../hooks/useHideBeforeAt.js';
 import { useSessionQuery } from '../../hooks/useSessionQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { CSV_MIME_TYPE } from '../../services/export/csv.js';
@@ -39,11 +39,11 @@ function DogReport({ dog }) {
     const formatter = useFormatter();
     const todayMillis = useToday();
     const todayDate = toCalendarDate(todayMillis);
-    const share = useDogShare(dog);
+    const hideBeforeAt = useHideBeforeAt(dog);
     const { control } = useForm({
         defaultValues: { ...DEFAULT_CHOICE, ...resolvePeriod(DEFAULT_CHOICE, todayMillis) },
     });
-    const period = limitPeriod(resolvePeriod(useWatch({ control }), todayMillis), share?.hideBefore);
+    const period = limitPeriod(resolvePeriod(useWatch({ control }), todayMillis), hideBeforeAt);
     const { status, data: sessions, retry } = usePeriodSessions(dog.id, period);
     const exportOptions = { store, dog, period, todayDate, formatter };
 
