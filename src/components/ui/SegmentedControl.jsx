@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useThemedStyles } from '../../hooks/useThemedStyles.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
-// With more segments, a long label needs room from its neighbours.
+// With more segments or large text, a long label needs room from its neighbours.
 const MAX_EQUAL_SEGMENT_COUNT = 2;
 
 /** One choice among two to four `options` (`{ value, label }`). */
 export default function SegmentedControl({ label, options, value, onChange, isDisabled }) {
     const styles = useThemedStyles(createStyles);
-    const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
+    const isNarrow = useIsNarrowLayout();
+    const hasEqualWidths = !isNarrow && options.length <= MAX_EQUAL_SEGMENT_COUNT;
 
     return (
         <View role="radiogroup" aria-label={label} style={styles.track}>
