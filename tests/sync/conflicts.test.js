@@ -1,3 +1,4 @@
+import { saveDogPhoto } from '../../src/services/dogs/dogPhoto.js';
 import { readDocument } from '../functions/support/serverData.js';
 import { addDog } from '../support/fixtures.js';
 import { closePhones, startPhone, startSyncedPhone } from './support/phones.js';
@@ -64,16 +65,17 @@ describe.each([
 
     test('a later photo replaces an earlier removal', async () => {
         const { first, second, dog } = await startTwoPhonesWithDog();
-        const reference = { id: 'profile', parentId: dog.id };
-        await first.store.saveRecord('photo', reference, { jpeg: 'AAAA' });
+        await saveDogPhoto(first.store, dog.id, 'AAAA');
         await first.synchronize();
+        await second.synchronize();
         disconnectPhones(first, second);
-        await first.store.deleteRecord('photo', reference);
-        await second.store.saveRecord('photo', reference, { jpeg: 'BBBB' });
+        await saveDogPhoto(first.store, dog.id, null);
+        await saveDogPhoto(second.store, dog.id, 'BBBB');
 
         await reconnectInOrder(orderPhones([first, second]));
 
         expect(await first.store.loadRecords('photo', dog.id)).toMatchObject([{ jpeg: 'BBBB' }]);
+        expect((await loadDog(first, dog)).photoPath).toBe(`dogs/${dog.id}/photos/profile`);
     });
 });
 

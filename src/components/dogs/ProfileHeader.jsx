@@ -3,6 +3,7 @@ import { hasPermission } from '../../../functions/shared/roles.js';
 import { SPACING } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { FITNESS_LABELS } from '../../domain/dog/describeDog.js';
+import { useDogPhoto } from '../../hooks/useDogPhoto.js';
 import { saveDogPhoto } from '../../services/dogs/dogPhoto.js';
 import AppText from '../ui/AppText.jsx';
 import Badge from '../ui/Badge.jsx';
@@ -18,9 +19,10 @@ const describeFitness = (fitness) => FITNESS_LABELS[fitness] + (fitness === 'ath
 
 export default function ProfileHeader({ dog, description }) {
     const { store } = useServices();
+    const photo = useDogPhoto(dog);
     const avatar = <DogAvatar dog={dog} size={AVATAR_SIZE} />;
     const editableAvatar = (
-        <PhotoButton hasPhoto={Boolean(dog.photoPath)} onChange={(jpeg) => saveDogPhoto(store, dog.id, jpeg)}>
+        <PhotoButton hasPhoto={photo.jpeg !== null} onChange={(jpeg) => saveDogPhoto(store, dog.id, jpeg)}>
             {avatar}
         </PhotoButton>
     );

@@ -23,7 +23,12 @@ export async function encodeDogPhoto(imagePicker, uri, cropRect) {
 /** Saves the base64 `jpeg` as the dog's photo, or removes the photo when it is null. */
 export async function saveDogPhoto(store, dogId, jpeg) {
     const photoKey = { id: PHOTO_ID, parentId: dogId };
-    // The photo is written first, so that a retry after a failed second write never leaves an unreachable photo.
-    await (jpeg === null ? store.deleteRecord('photo', photoKey) : store.saveRecord('photo', photoKey, { jpeg }));
-    await store.saveRecord('dog', { id: dogId }, { photoPath: jpeg && `dogs/${dogId}/photos/${PHOTO_ID}` });
+    if (jpeg === null) {
+        // photoPath stays: a later photo from an offline phone does not write it again, and would be unreachable.
+        await store.deleteRecord('photo', photoKey);
+        return;
+    }
+    // photoPath is written first, so that a kill between the two writes never leaves an unreachable photo.
+    await store.saveRecord('dog', { id: dogId }, { photoPath: `dogs/${dogId}/photos/${PHOTO_ID}` });
+    await store.saveRecord('photo', photoKey, { jpeg });
 }
