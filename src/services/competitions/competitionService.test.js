@@ -160,6 +160,21 @@ describe('linked dogs', () => {
         ]);
     });
 
+    test('gives the session of an incomplete run no stop for the unmeasured part', async () => {
+        const context = await setUpEvent({ isLinked: true });
+        const recordingId = await startNextRun(context);
+        await context.adapters.clock.advanceAsync(40_000);
+        context.sensor.setReachable(false);
+        await context.adapters.clock.advanceAsync(40_000);
+
+        await context.recording.finish(recordingId);
+
+        const [run] = (await loadEvent(context)).runs;
+        expect(await context.store.loadSessions({ dogId: context.dog.id })).toMatchObject([
+            { activeSec: run.activeSec, stops: 0, endedAt: run.at + run.activeSec * 1000 },
+        ]);
+    });
+
     test('saves only the run when the user may not record the linked dog', async () => {
         const context = await setUpEvent({ entries: [{ name: 'Rex', dogId: 'dog-of-another-account' }] });
 

@@ -1,6 +1,7 @@
 import { getDogRole, getShareId, hasPermission } from '../../../functions/shared/roles.js';
 import { getEventTreadmill } from '../../domain/competition/eventTreadmill.js';
 import { encodeSamples } from '../../domain/session/sampleCodec.js';
+import { summarizeSamples } from '../../domain/session/summarizeSamples.js';
 import { createReasonError } from '../../utils/createReasonError.js';
 
 // The recorder pads a partial run to runSec. Without the padding, activeSec tells the results how much was measured.
@@ -79,7 +80,9 @@ export function createRunActions({ store, recording, clock, loadEvent, loadHeldE
             );
         }
         if (session) {
-            await store.saveSession(session, samples);
+            // Padding would add a stop to the dog's history, and lower its average speed.
+            const endedAt = startedAt + runSamples.length * 1000;
+            await store.saveSession({ ...session, ...summarizeSamples(runSamples, session), endedAt }, runSamples);
         }
     }
 
