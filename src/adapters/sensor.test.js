@@ -198,7 +198,7 @@ describe.each([
         expect(radio.connectCalls).toHaveLength(1);
     });
 
-    test('leaves no listener behind after reconnects and a close', async () => {
+    test('retains no listener after reconnects and a close', async () => {
         radio.batteryValue = 'Ug==';
         const { connection } = await openConnectedSensor();
         radio.dropLink('A');
@@ -259,7 +259,7 @@ describe('on ios only', () => {
         expect(radio.connectCalls[1].options).toEqual({});
     });
 
-    test('takes over a restored link and releases the one that nothing claims', async () => {
+    test('reuses a restored link and releases an unclaimed one', async () => {
         radio.restoredIds = ['A', 'B'];
 
         const connection = createService().openConnection('A', jest.fn());
@@ -327,7 +327,7 @@ describe('on android only', () => {
         expect(await createSensor().requestLocationAccess()).toBe(expectedAccess);
     });
 
-    test('lets two sleeping sensors take turns', async () => {
+    test('alternates the connect attempts of two sleeping sensors', async () => {
         const sensors = createService();
         sensors.openConnection('A', jest.fn());
         sensors.openConnection('B', jest.fn());
@@ -342,7 +342,7 @@ describe('on android only', () => {
         expect(radio.connectCalls.map(({ id }) => id)).toEqual(['A', 'B', 'A']);
     });
 
-    test('frees the turn of a closed connect that never settles', async () => {
+    test('releases the queue when a connect that never settles is closed', async () => {
         const sensors = createService();
         const stuckConnection = sensors.openConnection('A', jest.fn());
         sensors.openConnection('B', jest.fn());

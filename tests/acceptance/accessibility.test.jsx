@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork.js';
@@ -10,8 +11,6 @@ import { findAccessibilityFaults, findControls } from '../support/findAccessibil
 import { addDog, addSession, addTreadmill } from '../support/fixtures.js';
 import { press, waitForRoute } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
-
-const DAY_MILLIS = 24 * 3600 * 1000;
 
 const getDogParams = ({ dog }) => ({ dogId: dog.id });
 const getSessionParams = ({ dog, session }) => ({ dogId: dog.id, sessionId: session.id, startedAt: session.startedAt });
@@ -81,7 +80,7 @@ async function addHistory(context) {
     const dog = await addDog(context, { breed: 'Border Collie', weeklyGoalM: 8000 });
     const sessions = [];
     for (const daysAgo of [1, 2, 9]) {
-        const startedAt = adapters.clock.now() - daysAgo * DAY_MILLIS;
+        const startedAt = adapters.clock.now() - daysAgo * millisecondsInDay;
         const weight = { date: toCalendarDate(startedAt), kg: 18 + daysAgo / 10 };
         sessions.push(await addSession(context, dog, { startedAt }));
         await store.saveRecord('weightEntry', { id: adapters.createId(), parentId: dog.id }, weight);

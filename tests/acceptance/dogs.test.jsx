@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildShare } from '../support/buildStoredRecord.js';
@@ -334,13 +335,11 @@ describe('photo', () => {
 });
 
 describe('export', () => {
-    const DAY_MILLIS = 24 * 3600 * 1000;
-
     async function setUp(context, dog) {
         await addSession(context, dog, { notes: 'Recent note' });
         await addSession(context, dog, {
             notes: 'Older note',
-            startedAt: context.adapters.clock.now() - 40 * DAY_MILLIS,
+            startedAt: context.adapters.clock.now() - 40 * millisecondsInDay,
         });
     }
 

@@ -215,7 +215,7 @@ describe('editor', () => {
         expect(getTreadmills(app)[0].rollerDiameterMm).toBe(50);
     });
 
-    test('keeps the edits when saving fails, and saves them on the next try', async () => {
+    test('keeps the edits when saving fails, and saves them on a retry', async () => {
         const app = await openEditor();
         await typeText('Nickname', 'Van mill');
         app.adapters.storage.setFailingWrites(true);

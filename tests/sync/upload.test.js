@@ -126,7 +126,7 @@ test('a callable that cannot be reached is retried after the backoff', async () 
     expect(await readDocument(`dogs/${dog.id}`)).toMatchObject({ breed: 'Whippet' });
 });
 
-describe('an item that is refused for good', () => {
+describe('an item that is refused permanently', () => {
     test('is kept as failed, and later items upload', async () => {
         const { phone, dog, session } = await startPhoneWithDog();
         const refusedSession = await runWithClockAhead(phone, () => addSession(phone, dog));

@@ -34,7 +34,7 @@ export default function LiveRun({ event, run }) {
     const { competition, queue, runs } = event;
 
     const [cancelRun] = useAction(async () => {
-        // It asks before the first step too: this button replaces Start, so a double tap lands on it.
+        // It asks before the first step too: this button replaces Start, so the second tap of a double tap presses it.
         const isConfirmed = await confirm({
             icon: 'close-circle-outline',
             tone: 'danger',

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { suggestThresholds } from '../../domain/dog/suggestThresholds.js';
+import { STEP_GAIT_LABELS } from '../../domain/workout/describeWorkout.js';
 import { createShoulderHeightSchema } from '../../services/dogs/dogForm.js';
 import NumberField from '../form/NumberField.jsx';
 import AppText from '../ui/AppText.jsx';
@@ -12,18 +13,18 @@ import ButtonRow from '../ui/ButtonRow.jsx';
 import Card from '../ui/Card.jsx';
 import SectionHeader from '../ui/SectionHeader.jsx';
 
-const LABEL_BY_GAIT = { walk: 'Walk', trot: 'Trot', run: 'Run' };
+const ZONE_GAITS = ['walk', 'trot', 'run'];
 
 function ZoneScale() {
     const { tones } = useTheme();
 
     return (
         <View style={styles.scale} aria-hidden>
-            {Object.entries(LABEL_BY_GAIT).map(([gait, label]) => (
+            {ZONE_GAITS.map((gait) => (
                 <View key={gait} style={styles.zone}>
                     <View style={[styles.zoneBar, { backgroundColor: tones[gait].color }]} />
                     <AppText variant="captionStrong" tone={gait} align="center">
-                        {label}
+                        {STEP_GAIT_LABELS[gait]}
                     </AppText>
                 </View>
             ))}

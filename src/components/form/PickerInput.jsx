@@ -8,24 +8,13 @@ import FieldFrame from './FieldFrame.jsx';
 import InputBox from './InputBox.jsx';
 
 /** A field that shows `valueText` and opens a picker. With `onClear`, a chosen value can be removed. */
-export default function PickerInput({
-    label,
-    valueText,
-    placeholder,
-    icon,
-    hint,
-    error,
-    isDisabled,
-    onPress,
-    onClear,
-    style,
-}) {
+export default function PickerInput({ label, valueText, placeholder, icon, hint, error, onPress, onClear }) {
     const isClearable = Boolean(onClear && valueText);
 
     return (
-        <FieldFrame label={label} hint={hint} error={error} style={style}>
+        <FieldFrame label={label} hint={hint} error={error}>
             <View style={styles.container}>
-                <Touchable label={`${label}, ${valueText || placeholder}`} isDisabled={isDisabled} onPress={onPress}>
+                <Touchable label={`${label}, ${valueText || placeholder}`} onPress={onPress}>
                     <InputBox icon={icon} hasError={Boolean(error)}>
                         <AppText
                             color={valueText ? 'text' : 'placeholder'}

@@ -17,27 +17,27 @@ const SAVE_ERROR_MESSAGE = 'The session couldn’t be saved, and is still here. 
 
 /** Confirms Finish, shown while mounted. It first asks for another dog if the session's own is no longer available. */
 export default function FinishDialog({ recordingId, onClose }) {
-    const service = useServices().recording;
+    const recordingService = useServices().recording;
     const recording = useRecording(recordingId);
     const dogs = useRecordableDogs();
     const { distance } = useFormatter();
     const { finishSession, discardSession } = useSessionExit();
-    const [{ activeSec, finalStandstillSec }] = useState(() => service.previewFinish(recordingId));
+    const [{ activeSec, finalStandstillSec }] = useState(() => recordingService.previewFinish(recordingId));
     const [dropsStandstill, setDropsStandstill] = useState(true);
     const savedSec = activeSec - (dropsStandstill ? finalStandstillSec : 0);
 
-    const [save, isSaving] = useAction(
+    const [saveSession, isSaving] = useAction(
         (dog) => finishSession(recordingId, { keepsFinalStandstill: !dropsStandstill, dog }).finally(onClose),
         () => SAVE_ERROR_MESSAGE,
     );
 
-    function discard() {
+    function discardAndClose() {
         onClose();
         discardSession(recordingId);
     }
 
     if (!dogs.some(({ id }) => id === recording.dog.id)) {
-        return <DogPicker title="Save this session to" dogs={dogs} onSelect={save} onClose={onClose} />;
+        return <DogPicker title="Save this session to" dogs={dogs} onSelect={saveSession} onClose={onClose} />;
     }
 
     const question =
@@ -56,7 +56,7 @@ export default function FinishDialog({ recordingId, onClose }) {
                   confirmLabel: 'Finish',
               };
     return (
-        <Dialog {...question} isBusy={isSaving} onConfirm={() => save()} onCancel={onClose}>
+        <Dialog {...question} isBusy={isSaving} onConfirm={() => saveSession()} onCancel={onClose}>
             {finalStandstillSec > 0 && (
                 <SwitchRow
                     title="Leave out the final standstill"
@@ -66,7 +66,7 @@ export default function FinishDialog({ recordingId, onClose }) {
                 />
             )}
             {savedSec < MIN_SESSION_SEC && (
-                <TextButton label="Discard it" icon="trash-outline" color="danger" onPress={discard} />
+                <TextButton label="Discard it" icon="trash-outline" color="danger" onPress={discardAndClose} />
             )}
         </Dialog>
     );

@@ -7,7 +7,7 @@ import { isSavedAtLimit } from './describeRecording.js';
 
 /** The main buttons for a session's state. `onFinish(id)` opens the confirmation. */
 export default function SessionControls({ recording, isLarge = false, onFinish }) {
-    const service = useServices().recording;
+    const recordingService = useServices().recording;
     const { discardSession, openSavedSession } = useSessionExit();
     const { id, status } = recording;
     const style = isLarge && styles.large;
@@ -16,7 +16,7 @@ export default function SessionControls({ recording, isLarge = false, onFinish }
         return <Button label="Cancel session" variant="secondary" onPress={() => discardSession(id)} style={style} />;
     }
     if (status === 'recording') {
-        return <Button label="Stop" icon="pause" onPress={() => service.pause(id)} style={style} />;
+        return <Button label="Stop" icon="pause" onPress={() => recordingService.pause(id)} style={style} />;
     }
     if (isSavedAtLimit(recording)) {
         return <Button label="View summary" onPress={() => openSavedSession(recording)} style={style} />;
@@ -28,7 +28,7 @@ export default function SessionControls({ recording, isLarge = false, onFinish }
                 icon="play"
                 variant="secondary"
                 isDisabled={status !== 'paused'}
-                onPress={() => service.resume(id)}
+                onPress={() => recordingService.resume(id)}
                 style={style}
             />
             <Button label="Finish" icon="flag" onPress={() => onFinish(id)} style={style} />

@@ -2,8 +2,8 @@ import { secondsInHour } from 'date-fns/constants';
 
 import { GAIT_LABELS } from '../../domain/session/gait.js';
 import { AUTO_PAUSE_SEC, MAX_SESSION_SEC } from '../../domain/session/recordingLimits.js';
+import { holdsSensor } from '../../services/recording/recordingHeader.js';
 
-const OPEN_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
 const PAUSED_BADGE = { label: 'Paused', icon: 'pause', tone: 'neutral' };
 const BADGE_BY_STATUS = {
     settling: { label: 'Belt moving', icon: 'hourglass-outline', tone: 'warning' },
@@ -29,7 +29,7 @@ export function describeStatus(recording) {
     if (isBeforeFirstStep(recording) && connectionStatus === 'connecting') {
         return { label: 'Connecting', icon: 'bluetooth', tone: 'neutral' };
     }
-    if (isSensorLost && status !== 'paused' && OPEN_STATUSES.includes(status)) {
+    if (isSensorLost && status !== 'paused' && holdsSensor(recording)) {
         return BADGE_BY_STATUS.sensorLost;
     }
     return BADGE_BY_STATUS[status] ?? PAUSED_BADGE;
@@ -49,7 +49,7 @@ export function describeGait(recording) {
     return { label: GAIT_LABELS[recording.gait] ?? 'Standing', tone: recording.gait ?? 'rest' };
 }
 
-/** One badge for a short card: the gait while all is well, else the state. */
+/** One badge for a short card: the gait while a speed is measured, else the state. */
 export function describeActivity(recording) {
     const isMeasuring = recording.status === 'recording' && recording.speedMs !== null;
     return isMeasuring ? describeGait(recording) : describeStatus(recording);
@@ -58,7 +58,7 @@ export function describeActivity(recording) {
 function describeSensorProblem(recording) {
     const { status, connectionStatus, isCadenceOnly, isSensorLost } = recording;
     // BluetoothBanner explains 'unavailable'.
-    if (!OPEN_STATUSES.includes(status) || connectionStatus === 'unavailable') {
+    if (!holdsSensor(recording) || connectionStatus === 'unavailable') {
         return null;
     }
     const problem = { icon: 'bluetooth', tone: 'danger' };

@@ -12,7 +12,7 @@ import { ICONS_BY_RECORD_TYPE } from './syncAppearance.js';
 /** Lists the first `maxRowCount` items and counts the rest. `getNote(item)` may return a third line for a row. */
 export default function OutboxItemList({ items, maxRowCount, tone, getNote }) {
     const formatter = useFormatter();
-    const today = useToday();
+    const todayMillis = useToday();
     const hiddenCount = items.length - maxRowCount;
 
     return (
@@ -24,7 +24,7 @@ export default function OutboxItemList({ items, maxRowCount, tone, getNote }) {
                         key={item.sequence}
                         icon={ICONS_BY_RECORD_TYPE[item.writes[0].type]}
                         tone={tone}
-                        {...describeOutboxItem(item, formatter, today)}
+                        {...describeOutboxItem(item, formatter, todayMillis)}
                     >
                         {Boolean(note) && (
                             <AppText variant="captionStrong" tone="primary">

@@ -13,11 +13,11 @@ import { APPEARANCE_BY_SYNC_STATE } from './syncAppearance.js';
 
 export default function SyncSummaryCard({ status }) {
     const { formatRelativeDay, formatTime } = useFormatter();
-    const today = useToday();
+    const todayMillis = useToday();
     const { name, title, message } = describeSyncState(status);
     const { firstSync, lastSyncedAt } = status;
     const lastSync = lastSyncedAt
-        ? `${formatRelativeDay(lastSyncedAt, today)}, ${formatTime(lastSyncedAt)}`
+        ? `${formatRelativeDay(lastSyncedAt, todayMillis)}, ${formatTime(lastSyncedAt)}`
         : 'Not yet';
 
     return (

@@ -3,7 +3,7 @@ import { formatCount } from '../../utils/formatCount.js';
 export const METRIC_LABELS = { distance: 'Distance', topSpeed: 'Top speed' };
 
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
-const MAX_DURATION_IN_SECONDS = 90;
+const MAX_SECONDS_ONLY_DURATION_SEC = 90;
 const NAMED_QUEUE_LENGTH = 2;
 
 /** '1st', '2nd', '11th', '23rd'. Hermes has no Intl.PluralRules. */
@@ -14,7 +14,7 @@ export function formatOrdinal(rank) {
 
 /** The exact length of a run: '60 s', '5 min', '2 min 30 s'. */
 export function formatRunDuration(runSec) {
-    if (runSec <= MAX_DURATION_IN_SECONDS) {
+    if (runSec <= MAX_SECONDS_ONLY_DURATION_SEC) {
         return `${runSec} s`;
     }
     const minutesText = `${Math.floor(runSec / 60)} min`;

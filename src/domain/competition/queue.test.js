@@ -71,7 +71,7 @@ test('returns a withdrawn entrant to the queue', () => {
     expect(listQueueIds(applyWrites(withdrawn, writes))).toEqual(['bruno', 'pip', 'juno']);
 });
 
-test('queues everybody except the withdrawn for the next round', () => {
+test('queues every entrant that is not withdrawn for the next round', () => {
     const withdrawn = buildEntrants(names, { Bruno: { isWithdrawn: true } });
     const runs = buildRuns([
         ['juno', 400],

@@ -1,6 +1,6 @@
 export const DEFAULT_DECIMAL_COUNT = 1;
 // Results are stored in whole millimetres, and three decimals separate those in every display unit.
-const MAXIMUM_DECIMAL_COUNT = 3;
+const MAX_DECIMAL_COUNT = 3;
 
 function roundResult({ value, decimalCount }) {
     return Number(value.toFixed(decimalCount));
@@ -9,7 +9,7 @@ function roundResult({ value, decimalCount }) {
 /** Adds one decimal to the coarser result of the pair (to both when equal) if they do not read as higher and lower. */
 function separatePair(higher, lower) {
     const coarserCount = Math.min(higher.decimalCount, lower.decimalCount);
-    if (coarserCount === MAXIMUM_DECIMAL_COUNT || roundResult(higher) > roundResult(lower)) {
+    if (coarserCount === MAX_DECIMAL_COUNT || roundResult(higher) > roundResult(lower)) {
         return false;
     }
     higher.decimalCount = Math.max(higher.decimalCount, coarserCount + 1);

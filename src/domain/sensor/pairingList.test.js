@@ -31,7 +31,7 @@ test("does not treat the target's own sensor as taken", () => {
     expect(buildRow({ treadmills: [van], target: van }).otherTreadmill).toBeNull();
 });
 
-test('points out the sensor that another phone paired with the target', () => {
+test('identifies the sensor that another phone paired with the target', () => {
     expect(buildRow({ target: { ...target, sensorName: 'SPD-1' } }).note).toBe('Used with this treadmill before');
 });
 

@@ -86,7 +86,7 @@ describe('arming', () => {
         expectWithin(recordTrace(simulateRun(coastThenSprint)).getState().startedAt, 11_000, 500);
     });
 
-    test('a dog that starts right after the first packet is not taken for a coasting belt', () => {
+    test('a dog that starts right after the first packet is not classified as a coasting belt', () => {
         const trace = dropPackets(simulateRun(buildSprint({ waitSec: 20 })), 0, 19);
         const shiftedTrace = editEvents(trace, (events) =>
             events.map((event) => ({ ...event, atMillis: event.atMillis - 19_000 })),

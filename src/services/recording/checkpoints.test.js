@@ -123,7 +123,7 @@ describe('a kill at any storage write', () => {
         expectWithin(copies[0] / WALK_MS, walkedSec - 2.4, 2.6);
     });
 
-    test('of Finish leaves the session exactly once, and no chunk behind', async () => {
+    test('of Finish leaves the session exactly once, and no chunk', async () => {
         for (let writeNumber = 1, isKilled = true; isKilled; writeNumber += 1) {
             phone = await openTestRecordingService();
             const walk = await phone.recordWalk(21);
@@ -161,7 +161,7 @@ describe('a failing storage', () => {
         expect(phone.reportedErrors).toHaveLength(1);
     });
 
-    test('gets everything that it missed once it works again', async () => {
+    test('gets everything that it missed once writes succeed again', async () => {
         const { id, sensor } = await phone.startSession();
         phone.storage.setFailingWrites(true);
         sensor.setRevolutionsPerSec(10);
@@ -175,7 +175,7 @@ describe('a failing storage', () => {
         expectWithin(getSnapshot(id).elapsedSec, 700, 1);
     });
 
-    test('keeps a session whose Finish failed, for another try', async () => {
+    test('keeps a session whose Finish failed, for a retry', async () => {
         const { id } = await phone.recordWalk(20);
         phone.storage.setFailingWrites(true);
         await expect(phone.recording.finish(id)).rejects.toThrow();

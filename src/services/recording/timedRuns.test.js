@@ -29,7 +29,7 @@ beforeEach(async () => {
     await phone.advanceSec(50);
 });
 
-test('finishes from packets with the phone locked, and hands over its result', async () => {
+test('finishes from packets with the phone locked, and passes its result to the handler', async () => {
     phone.clock.freezeTimers();
 
     await phone.advanceSec(12);
@@ -75,7 +75,7 @@ test('is restored as interrupted after a kill, and not saved', async () => {
     expect(handleTimedRun).not.toHaveBeenCalled();
 });
 
-test('a run that closed but was not saved before a kill is handed over again', async () => {
+test('a run that closed but was not saved before a kill is passed to the handler again', async () => {
     handleTimedRun.mockReturnValue(createDeferred().promise);
     await phone.advanceSec(12);
     const [[firstResult]] = handleTimedRun.mock.calls;

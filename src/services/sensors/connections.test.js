@@ -60,7 +60,7 @@ describe('sharing', () => {
         expect(sensor.isConnected('sensor-1')).toBe(true);
     });
 
-    test('disconnects for good when the last user closes', () => {
+    test('disconnects without a retry when the last user closes', () => {
         const { clock, sensor, connection } = setUpConnection();
 
         connection.close();

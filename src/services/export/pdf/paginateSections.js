@@ -1,3 +1,4 @@
+import { sumField } from '../../../utils/sumField.js';
 import { CONTENT_HEIGHT_PX, SECTION_GAP_PX } from './pageLayout.js';
 
 // iOS prints through WebKit, which neither repeats <thead> or fixed elements nor keeps a table row on one page, and
@@ -5,7 +6,7 @@ import { CONTENT_HEIGHT_PX, SECTION_GAP_PX } from './pageLayout.js';
 
 const MIN_LEADING_ROW_COUNT = 3;
 
-const sumHeightPx = (rows) => rows.reduce((heightPx, row) => heightPx + row.heightPx, 0);
+const sumHeightPx = (rows) => sumField(rows, 'heightPx');
 
 // A section starts on a page only with its first rows, and a row stays with the one that it keeps with.
 function getRequiredHeightPx(rows, rowIndex) {

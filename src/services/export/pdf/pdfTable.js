@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 
+import { sumField } from '../../../utils/sumField.js';
 import { CELL_PADDING_PX, CONTENT_WIDTH_PX, TABLE_HEADER_HEIGHT_PX } from './pageLayout.js';
 import { createSection, estimateTextHeightPx, splitParagraphs } from './pdfSections.js';
 
@@ -45,7 +46,7 @@ function createNoteRows(columns, note) {
  * A row is `{ cells, note? }`, with one string per column; the note is printed under the cells.
  */
 export function createTableSection({ heading, caption, columns, rows }) {
-    const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
+    const totalWeight = sumField(columns, 'weight');
     const sizedColumns = columns.map((column) => ({
         ...column,
         className: getCellClass(column),
