@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 
+import { DEFAULT_THRESHOLDS } from '../../functions/shared/schemas/dog.js';
 import { encodeSamples } from '../../src/domain/session/sampleCodec.js';
 import { summarizeSamples } from '../../src/domain/session/summarizeSamples.js';
-import { DEFAULT_ZONES } from '../../src/domain/session/gait.js';
 import { toCalendarDate } from '../../src/utils/calendarDate.js';
 import { createRandom } from '../simulator/createRandom.js';
 import { recordPhases } from './recordPhases.js';
@@ -57,7 +57,7 @@ export function addCompetition(writer, { demoCompetition, ownerId, treadmill, de
         }
         const phases = [{ speedMs, durationSec: fields.runSec + 5 }];
         const samples = recordPhases(phases, { getRandom, durationLimitSec: fields.runSec });
-        const { distanceM, topMs, activeSec } = summarizeSamples(samples, DEFAULT_ZONES);
+        const { distanceM, topMs, activeSec } = summarizeSamples(samples, DEFAULT_THRESHOLDS);
         writer.addRecord('run', `${competitionPath}/runs`, {
             ...commonFields,
             entrantId: entrant.id,

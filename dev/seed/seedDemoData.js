@@ -1,3 +1,4 @@
+import { mapFields } from '../../src/utils/objectFields.js';
 import { DEMO_SENSORS } from '../simulator/demoSensors.js';
 import { TEST_PASSWORD } from '../emulatorProject.js';
 import { addCompetition, DEMO_COMPETITIONS } from './addCompetition.js';
@@ -22,9 +23,6 @@ const DEMO_TREADMILLS = {
 };
 
 let historiesByDog = null;
-
-const mapValues = (object, mapValue) =>
-    Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]));
 
 export const getLoginEmail = (login, emailTag = '') => `${login}${emailTag}@example.com`;
 
@@ -52,7 +50,7 @@ export async function seedDemoData({ emailTag = '', deviceId = 'demo-phone' } = 
     const nowMillis = Date.now();
     const { auth, writer } = await openSeedBackend();
     const logins = await createLogins(auth, emailTag);
-    historiesByDog ??= mapValues(DEMO_DOGS, (demoDog) => recordHistory(demoDog, nowMillis));
+    historiesByDog ??= mapFields(DEMO_DOGS, (demoDog) => recordHistory(demoDog, nowMillis));
 
     for (const { userId, email } of [logins.owner, logins.trainer, logins.vet]) {
         writer.addRecord('user', 'users', {
@@ -64,18 +62,18 @@ export async function seedDemoData({ emailTag = '', deviceId = 'demo-phone' } = 
         });
     }
 
-    const treadmills = mapValues(DEMO_TREADMILLS, ({ login, nickname, sensor }) => {
+    const treadmills = mapFields(DEMO_TREADMILLS, ({ login, nickname, sensor }) => {
         const { userId } = logins[login];
         const fields = { userId, nickname, rollerDiameterMm: ROLLER_DIAMETER_MM, sensorName: sensor.name };
         return { ...writer.addRecord('treadmill', `users/${userId}/treadmills`, fields), sensorId: sensor.id };
     });
 
-    const dogs = mapValues(DEMO_DOGS, (demoDog, key) => {
+    const dogs = mapFields(DEMO_DOGS, (demoDog, key) => {
         const treadmill = Object.values(treadmills).find(({ userId }) => userId === logins[demoDog.ownerLogin].userId);
         return addDog(writer, { demoDog, history: historiesByDog[key], logins, treadmillId: treadmill.id, nowMillis });
     });
 
-    const competitions = mapValues(DEMO_COMPETITIONS, (demoCompetition) =>
+    const competitions = mapFields(DEMO_COMPETITIONS, (demoCompetition) =>
         addCompetition(writer, {
             demoCompetition,
             ownerId: logins.owner.userId,

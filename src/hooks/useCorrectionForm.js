@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { hasPermission } from '../../functions/shared/roles.js';
 import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useDialog } from '../context/DialogContext.jsx';
 import { useFormatter } from '../context/FormatterContext.jsx';
@@ -10,8 +9,8 @@ import { useToast } from '../context/ToastContext.jsx';
 import { correctSession } from '../domain/session/correctSession.js';
 import { buildCorrection, createCorrectionSchema, getCorrectionDefaults } from '../services/progress/correctionForm.js';
 import { formatClock } from '../utils/formatDuration.js';
-import { useDogs } from './useDogs.js';
 import { useEditorForm } from './useEditorForm.js';
+import { useRecordableDogs } from './useRecordableDogs.js';
 
 /** The correction form, with the `dogs` that the session can move to and `previewSession(formValues)`. */
 export function useCorrectionForm(session, samples) {
@@ -21,7 +20,7 @@ export function useCorrectionForm(session, samples) {
     const { confirm } = useDialog();
     const { showToast } = useToast();
     const formatter = useFormatter();
-    const dogs = useDogs().filter((dog) => hasPermission(dog.role, 'record'));
+    const dogs = useRecordableDogs();
     const schema = useMemo(() => createCorrectionSchema(session, formatter), [session, formatter]);
 
     function applyValues(values) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
-import { listReadableDogs } from '../domain/sync/listReadableDogs.js';
+import { listReadableDogs } from '../domain/dog/listReadableDogs.js';
 import { useRecords } from './useRecords.js';
 
 /** Returns the dogs that the user may read, ordered by name, each with the user's `role`. */

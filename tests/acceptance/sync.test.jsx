@@ -1,12 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addDog, addSession, addTreadmill } from '../support/fixtures.js';
-import { press, waitForRoute } from '../support/interactions.js';
+import { press, setOnline, waitForRoute } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
 
 const THREE_DAYS_MILLIS = 3 * 86_400_000;
 
-const setOnline = (app, isOnline) => act(async () => app.adapters.network.setOnline(isOnline));
 const findSessionRow = (labelPattern) => screen.findByRole('button', { name: labelPattern });
 
 async function addSyncedDog(context) {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addDog, addSession } from '../support/fixtures.js';
-import { press, typeText, waitForRoute } from '../support/interactions.js';
+import { press, queryButton, typeText, waitForRoute } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { buildSteadySession, renderSharedTraining, renderTraining, toMillis } from '../support/renderTraining.js';
 import { listRegularSessions, storeDogHistory } from '../support/sessionHistory.js';
@@ -11,7 +11,6 @@ import { listRegularSessions, storeDogHistory } from '../support/sessionHistory.
 const TODAY_SESSION = buildSteadySession('2025-08-27T07:00');
 const LAST_WEEK_SESSION = buildSteadySession('2025-08-20T07:00', 2400);
 
-const queryButton = (name) => screen.queryByRole('button', { name });
 const loadDog = async (app) => (await app.services.store.loadRecords('dog')).find(({ id }) => id === app.dog.id);
 const addPip = async (context) => ({ pip: await addDog(context, { name: 'Pip' }) });
 

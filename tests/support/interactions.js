@@ -18,3 +18,11 @@ export async function typeText(label, text) {
 export function waitForRoute(app, name) {
     return waitFor(() => expect(app.navigationRef.getCurrentRoute().name).toBe(name));
 }
+
+export function queryButton(name) {
+    return screen.queryByRole('button', { name });
+}
+
+export function setOnline(app, isOnline) {
+    return act(async () => app.adapters.network.setOnline(isOnline));
+}

@@ -1,7 +1,7 @@
 import { createMotion } from '../../dev/simulator/createMotion.js';
 import { encodeSpeedPacket } from '../../dev/simulator/encodePacket.js';
 import { simulatePackets } from '../../dev/simulator/simulatePackets.js';
-import { DEFAULT_ZONES } from '../../src/domain/session/gait.js';
+import { DEFAULT_THRESHOLDS } from '../../functions/shared/schemas/dog.js';
 import { summarizeSamples } from '../../src/domain/session/summarizeSamples.js';
 
 const SEARCH_STEP_SEC = 0.002;
@@ -75,7 +75,7 @@ export function summarizeProfile(profile, durationLimitSec) {
     }
     const length = durationLimitSec ?? Math.floor(durationSec - startSec);
     const samples = Array.from({ length }, (_, index) => 1000 * getMeanSpeedMs(startSec + index, 1));
-    return summarizeSamples(samples, DEFAULT_ZONES);
+    return summarizeSamples(samples, DEFAULT_THRESHOLDS);
 }
 
 export const getRelativeError = (actual, expected) => Math.abs(actual / expected - 1);

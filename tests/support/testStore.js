@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
 import { createFakeStorage } from '../../dev/fakes/createFakeStorage.js';
 import { validateRecord } from '../../functions/shared/records.js';
+import { DEFAULT_THRESHOLDS } from '../../functions/shared/schemas/dog.js';
 import { encodeSamples } from '../../src/domain/session/sampleCodec.js';
 import { summarizeSamples } from '../../src/domain/session/summarizeSamples.js';
 import { openLocalStore } from '../../src/services/store/openLocalStore.js';
-
-const ZONES = { walkMaxMs: 1.8, trotMaxMs: 4 };
 
 /** Opens a store without a server. The result is also a valid first argument for the functions of fixtures.js. */
 export async function openTestStore({
@@ -43,8 +42,8 @@ export function buildServerSession({ samples = [1000, 2000, 3000], ...fields }) 
         recordedBy: 'user-1',
         endedAt: fields.startedAt + samples.length * 1000,
         rollerDiameterMm: 50,
-        ...ZONES,
-        ...summarizeSamples(samples, ZONES),
+        ...DEFAULT_THRESHOLDS,
+        ...summarizeSamples(samples, DEFAULT_THRESHOLDS),
         samples: encodeSamples(samples),
         ...fields,
     });

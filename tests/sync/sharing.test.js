@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
 import { exportOutboxItems } from '../../src/services/sync/exportOutboxItems.js';
@@ -7,7 +8,6 @@ import { addSession } from '../support/fixtures.js';
 import { closePhones, startSyncedPhone } from './support/phones.js';
 import {
     addWeight,
-    DAY_MILLIS,
     loadDog,
     loadSessionIds,
     loadSessions,
@@ -70,13 +70,13 @@ describe('an open shared dog', () => {
 });
 
 describe('a share that expires while the phone is offline', () => {
-    const startExpiringShare = () => startSharedDog({ role: 'viewer', expiresAt: Date.now() + DAY_MILLIS });
+    const startExpiringShare = () => startSharedDog({ role: 'viewer', expiresAt: Date.now() + millisecondsInDay });
 
     test('purges the dog while the app runs', async () => {
         const { member, dog } = await startExpiringShare();
         member.goOffline();
 
-        member.clock.advance(DAY_MILLIS);
+        member.clock.advance(millisecondsInDay);
         await waitForPurge(member, dog);
 
         expect(listDogKeys(member, dog)).toEqual([]);
@@ -86,7 +86,7 @@ describe('a share that expires while the phone is offline', () => {
         const { member, dog } = await startExpiringShare();
         member.goOffline();
         member.adapters.appState.setActive(false);
-        member.clock.jump(DAY_MILLIS);
+        member.clock.jump(millisecondsInDay);
 
         member.adapters.appState.setActive(true);
         await waitForPurge(member, dog);
@@ -97,7 +97,7 @@ describe('a share that expires while the phone is offline', () => {
     test('brings the dog back whole if the owner has extended it', async () => {
         const { member, dog, session, changeShare } = await startExpiringShare();
         member.goOffline();
-        member.clock.advance(DAY_MILLIS);
+        member.clock.advance(millisecondsInDay);
         await waitForPurge(member, dog);
         await changeShare({ role: 'viewer', expiresAt: null });
 
@@ -110,8 +110,10 @@ describe('a share that expires while the phone is offline', () => {
 
 describe('a member with hideBeforeAt', () => {
     async function startWithOlderSession() {
-        const scenario = await startSharedDog({ role: 'viewer', hideBeforeAt: Date.now() - DAY_MILLIS });
-        const oldSession = await addSession(scenario.owner, scenario.dog, { startedAt: Date.now() - 2 * DAY_MILLIS });
+        const scenario = await startSharedDog({ role: 'viewer', hideBeforeAt: Date.now() - millisecondsInDay });
+        const oldSession = await addSession(scenario.owner, scenario.dog, {
+            startedAt: Date.now() - 2 * millisecondsInDay,
+        });
         await scenario.owner.waitForUploads();
         await scenario.member.synchronize();
         return { ...scenario, oldSession };

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { signOut } from 'firebase/auth';
 
 import { createRandom } from '../../dev/simulator/createRandom.js';
@@ -7,7 +8,7 @@ import { database, listDocuments, readDocument } from '../functions/support/serv
 import { createAccount, createEmulatorClient, closeEmulatorClient } from '../support/emulators.js';
 import { addDog, addSession } from '../support/fixtures.js';
 import { closePhones, startPhone, startSyncedPhone } from './support/phones.js';
-import { addWeight, DAY_MILLIS, loadSessions, startPhoneWithDog, startSharedDog } from './support/scenarios.js';
+import { addWeight, loadSessions, startPhoneWithDog, startSharedDog } from './support/scenarios.js';
 import { listServerIds } from './support/server.js';
 import { waitUntil } from './support/waitUntil.js';
 
@@ -18,9 +19,9 @@ const listServerSessionIds = (dog) => listServerIds(`dogs/${dog.id}/sessions`);
 /** The rules refuse an updatedAt more than a day ahead of the server. */
 async function runWithClockAhead(phone, action) {
     phone.goOffline();
-    phone.clock.jump(3 * DAY_MILLIS);
+    phone.clock.jump(3 * millisecondsInDay);
     const result = await action();
-    phone.clock.jump(-3 * DAY_MILLIS);
+    phone.clock.jump(-3 * millisecondsInDay);
     await phone.goOnline();
     return result;
 }

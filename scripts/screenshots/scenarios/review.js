@@ -1,4 +1,4 @@
-import { DEFAULT_ZONES } from '../../../src/domain/session/gait.js';
+import { DEFAULT_THRESHOLDS } from '../../../functions/shared/schemas/dog.js';
 import { summarizeSamples } from '../../../src/domain/session/summarizeSamples.js';
 
 const SHORT_SAMPLES = Array.from({ length: 48 }, (_, index) => Math.round(1500 * (1 - 0.7 ** (index + 1))));
@@ -16,8 +16,8 @@ function buildShortSession(dogId) {
         startedAt: endedAt - SHORT_SAMPLES.length * 1000,
         endedAt,
         rollerDiameterMm: 50,
-        ...DEFAULT_ZONES,
-        ...summarizeSamples(SHORT_SAMPLES, DEFAULT_ZONES),
+        ...DEFAULT_THRESHOLDS,
+        ...summarizeSamples(SHORT_SAMPLES, DEFAULT_THRESHOLDS),
     };
 }
 

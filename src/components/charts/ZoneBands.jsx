@@ -2,6 +2,7 @@ import { G, Rect, Text } from 'react-native-svg';
 
 import { FONTS } from '../../constants/theme.js';
 import { useTheme } from '../../context/ThemeContext.jsx';
+import { STEP_GAIT_LABELS } from '../../domain/workout/describeWorkout.js';
 import { useChartPlot } from './ChartPlotContext.jsx';
 
 const LABEL_FONT_SIZE = 10;
@@ -14,12 +15,12 @@ export default function ZoneBands({ walkMax, trotMax }) {
     const walkTop = Math.max(top, scaleY(walkMax));
     const trotTop = Math.max(top, scaleY(trotMax));
     const bands = [
-        { gait: 'walk', label: 'Walk', y: walkTop, height: bottom - walkTop },
-        { gait: 'trot', label: 'Trot', y: trotTop, height: walkTop - trotTop },
-        { gait: 'run', label: 'Run', y: top, height: trotTop - top },
+        { gait: 'walk', y: walkTop, height: bottom - walkTop },
+        { gait: 'trot', y: trotTop, height: walkTop - trotTop },
+        { gait: 'run', y: top, height: trotTop - top },
     ];
 
-    return bands.map(({ gait, label, y, height }) => (
+    return bands.map(({ gait, y, height }) => (
         <G key={gait}>
             <Rect
                 x={left}
@@ -37,7 +38,7 @@ export default function ZoneBands({ walkMax, trotMax }) {
                     fontFamily={FONTS.semiBold}
                     fontSize={LABEL_FONT_SIZE}
                 >
-                    {label}
+                    {STEP_GAIT_LABELS[gait]}
                 </Text>
             )}
         </G>

@@ -4,7 +4,7 @@ import { RADIUS } from '../../constants/theme.js';
 import { useTheme } from '../../context/ThemeContext.jsx';
 
 /** The shares of a session's time at each gait and at rest. It is decorative: the Summary gives them in words. */
-export default function GaitBar({ session, height = 5, style }) {
+export default function GaitBar({ session, height = 5 }) {
     const { tones } = useTheme();
     const { activeSec, walkSec, trotSec, runSec } = session;
     const segments = [
@@ -15,7 +15,7 @@ export default function GaitBar({ session, height = 5, style }) {
     ].filter((segment) => segment.durationSec > 0);
 
     return (
-        <View style={[styles.bar, { height }, style]} aria-hidden>
+        <View style={[styles.bar, { height }]} aria-hidden>
             {segments.map(({ tone, durationSec }) => (
                 <View
                     key={tone}

@@ -4,12 +4,14 @@ import { formatWeightWithUnit } from './formatWeight.js';
 const MIN_AXIS_SPAN_RATIO = 0.1;
 const AXIS_INTERVAL_COUNT = 3;
 
-/** Returns the entries oldest first. Of two on one date, the one saved last comes last. */
+/** Orders entries oldest first. Of two on one date, the one saved last comes last. */
+export function compareWeightEntries(first, second) {
+    if (first.date === second.date) return first.updatedAt - second.updatedAt;
+    return first.date < second.date ? -1 : 1;
+}
+
 export function sortWeightEntries(weightEntries) {
-    return [...weightEntries].sort((first, second) => {
-        if (first.date === second.date) return first.updatedAt - second.updatedAt;
-        return first.date < second.date ? -1 : 1;
-    });
+    return [...weightEntries].sort(compareWeightEntries);
 }
 
 /** Returns the last entry of each date, oldest first: the points of a weight chart. */

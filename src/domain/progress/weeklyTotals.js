@@ -1,10 +1,7 @@
 import { toCalendarDate } from '../../utils/calendarDate.js';
+import { sumField } from '../../utils/sumField.js';
 import { getGoalForWeek, isGoalMet } from './weeklyGoal.js';
 import { getWeekRange, getWeekStartDate, listWeekDates, listWeekStartDates } from './weeks.js';
-
-function sumDistanceM(sessions) {
-    return sessions.reduce((totalM, session) => totalM + session.distanceM, 0);
-}
 
 /** Returns a Map from weekStartDate to metres, with an entry for each week that has a session. */
 export function sumDistanceByWeek(sessions) {
@@ -42,6 +39,9 @@ export function listDailyTotals(sessions, weekStartDate) {
     const weekSessions = sessions.filter(({ startedAt }) => startedAt >= fromMillis && startedAt < toMillis);
     return listWeekDates(weekStartDate).map((date) => ({
         date,
-        distanceM: sumDistanceM(weekSessions.filter(({ startedAt }) => toCalendarDate(startedAt) === date)),
+        distanceM: sumField(
+            weekSessions.filter(({ startedAt }) => toCalendarDate(startedAt) === date),
+            'distanceM',
+        ),
     }));
 }

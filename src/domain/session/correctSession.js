@@ -1,8 +1,9 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { pickFields } from '../../utils/objectFields.js';
 import { MAX_PLAUSIBLE_MS } from '../sensor/speedLimits.js';
 import { summarizeSamples } from './summarizeSamples.js';
 
-const MILLIS_PER_SEC = 1000;
 const UNCHANGED_FIELDS = ['treadmillId', 'recordedByEmail', 'notes'];
 
 /** Rounds the running total instead of each sample, so that rounding errors do not add up in the distance. */
@@ -37,8 +38,8 @@ export function correctSession(session, samples, { dog, startSec, endSec, roller
             ...summarizeSamples(correctedSamples, zones),
             dogId: dog.id,
             rollerDiameterMm,
-            startedAt: session.startedAt + startSec * MILLIS_PER_SEC,
-            endedAt: session.endedAt - (samples.length - endSec) * MILLIS_PER_SEC,
+            startedAt: session.startedAt + startSec * millisecondsInSecond,
+            endedAt: session.endedAt - (samples.length - endSec) * millisecondsInSecond,
             workout: workout ? { ...workout, startOffsetSec: workout.startOffsetSec + startSec } : null,
         },
     };

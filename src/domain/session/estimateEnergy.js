@@ -1,10 +1,7 @@
 import { toCalendarDate } from '../../utils/calendarDate.js';
+import { compareWeightEntries } from '../dog/weightEntries.js';
 
 const KCAL_PER_KG_PER_KM = 1;
-
-function isLaterEntry(entry, other) {
-    return entry.date === other.date ? entry.updatedAt > other.updatedAt : entry.date > other.date;
-}
 
 /** Returns the estimate from the latest weight on or before the session's local day, or null without such a weight. */
 export function estimateEnergyKcal(session, weightEntries) {
@@ -13,6 +10,8 @@ export function estimateEnergyKcal(session, weightEntries) {
     if (applicableEntries.length === 0) {
         return null;
     }
-    const { kg } = applicableEntries.reduce((latest, entry) => (isLaterEntry(entry, latest) ? entry : latest));
+    const { kg } = applicableEntries.reduce((latest, entry) =>
+        compareWeightEntries(entry, latest) > 0 ? entry : latest,
+    );
     return (KCAL_PER_KG_PER_KM * kg * session.distanceM) / 1000;
 }

@@ -1,7 +1,5 @@
 import { MIN_MOVING_MS } from '../sensor/speedLimits.js';
 
-export const DEFAULT_ZONES = { walkMaxMs: 1.8, trotMaxMs: 4.0 };
-
 export const GAIT_LABELS = { walk: 'Walking', trot: 'Trotting', run: 'Running' };
 
 /** @returns {'walk' | 'trot' | 'run' | null} null when speedMs is a standstill. */

@@ -1,4 +1,5 @@
-import { DEFAULT_ZONES, getGait } from './gait.js';
+import { DEFAULT_THRESHOLDS } from '../../../functions/shared/schemas/dog.js';
+import { getGait } from './gait.js';
 
 test.each([
     [0.299, null],
@@ -8,5 +9,5 @@ test.each([
     [3.999, 'trot'],
     [4, 'run'],
 ])('%f m/s is gait %s', (speedMs, expectedGait) => {
-    expect(getGait(speedMs, DEFAULT_ZONES)).toBe(expectedGait);
+    expect(getGait(speedMs, DEFAULT_THRESHOLDS)).toBe(expectedGait);
 });

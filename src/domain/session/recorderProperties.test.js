@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { encodeSpeedPacket } from '../../../dev/simulator/encodePacket.js';
+import { DEFAULT_THRESHOLDS } from '../../../functions/shared/schemas/dog.js';
 import { replayTrace } from '../../../scripts/replay/replayTrace.js';
 import {
     expectWithin,
@@ -10,7 +11,6 @@ import {
     summarizeProfile,
 } from '../../../tests/support/packetTraces.js';
 import { createRecorder } from './createRecorder.js';
-import { DEFAULT_ZONES } from './gait.js';
 import { summarizeSamples } from './summarizeSamples.js';
 
 const anyDiameter = fc.integer({ min: 20, max: 200 });
@@ -49,7 +49,7 @@ describe('any sequence of events', () => {
             recorder.handleEvent({ type: step.type, ...time, bytes: step.bytes ?? encodeSpeedPacket(sensor) });
             return recorder.getState();
         });
-        return { states, session: summarizeSamples(recorder.getSamples(), DEFAULT_ZONES), ...options };
+        return { states, session: summarizeSamples(recorder.getSamples(), DEFAULT_THRESHOLDS), ...options };
     }
 
     const checkRecordings = (check) =>

@@ -1,8 +1,8 @@
-import { DEFAULT_ZONES } from './gait.js';
+import { DEFAULT_THRESHOLDS } from '../../../functions/shared/schemas/dog.js';
 import { countFinalStandstillSec, summarizeSamples } from './summarizeSamples.js';
 
 const repeatSample = (count, sample) => Array(count).fill(sample);
-const summarize = (...parts) => summarizeSamples(parts.flat(), DEFAULT_ZONES);
+const summarize = (...parts) => summarizeSamples(parts.flat(), DEFAULT_THRESHOLDS);
 
 test('the clock and the average include stops', () => {
     expect(summarize([2000, 0, 0, 4000])).toMatchObject({ activeSec: 4, distanceM: 6, avgMs: 1.5, topMs: 4 });

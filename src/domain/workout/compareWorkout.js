@@ -1,3 +1,4 @@
+import { sumField } from '../../utils/sumField.js';
 import { getGait } from '../session/gait.js';
 import { MILLIMETRES_PER_METRE } from '../session/summarizeSamples.js';
 import { advanceOneSecond, advancePosition, START_POSITION } from './advancePosition.js';
@@ -9,8 +10,6 @@ function createRows(blocks) {
         steps.map((step) => ({ step, repeatCount, completedCount: 0, doneSec: 0, doneM: 0, inGaitSec: 0 })),
     );
 }
-
-const sumField = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 /**
  * Compares a session's `workout` with its `samples`. Each row is one step of the plan, summed over its repeats.

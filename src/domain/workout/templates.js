@@ -1,4 +1,6 @@
-const KILOMETRES_PER_HOUR = 1 / 3.6;
+import { getUnits } from '../../utils/units.js';
+
+const kilometresPerHour = getUnits({ unitsDistance: 'km' }).speed;
 
 const createStep = (gait, minutes) => ({ gait, durationSec: minutes * 60, distanceM: null });
 const createBlock = (repeatCount, ...steps) => ({ repeatCount, steps });
@@ -10,7 +12,7 @@ export const WORKOUT_TEMPLATES = [
         id: 'first-session',
         name: 'First session',
         blocks: [createBlock(3, createStep('walk', 1), createStep('rest', 0.5)), createWalkBlock(1.5)],
-        speedCeilingMs: 8 * KILOMETRES_PER_HOUR,
+        speedCeilingMs: kilometresPerHour.toSi(8),
     },
     {
         id: 'easy-conditioning',
@@ -40,7 +42,7 @@ export const WORKOUT_TEMPLATES = [
             createBlock(1, createStep('rest', 1), createStep('walk', 4), createStep('rest', 1)),
             createWalkBlock(2),
         ],
-        speedCeilingMs: 5 * KILOMETRES_PER_HOUR,
+        speedCeilingMs: kilometresPerHour.toSi(5),
     },
 ];
 

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { getWeekRange } from '../../domain/progress/weeks.js';
+import { sumField } from '../../utils/sumField.js';
 
 const FIRST_PAGE_SESSION_COUNT = 20;
 
@@ -31,7 +32,7 @@ async function loadNewestSessions(store, dogIds, sessionCount) {
         const dayRemainder = { fromMillis: oldestDayMillis, toMillis: fromMillis };
         sessions.push(...(await loadSessionsOfDogs(store, dogIds, dayRemainder)));
     }
-    return { sessions, totalCount: months.reduce((count, month) => count + month.count, 0) };
+    return { sessions, totalCount: sumField(months, 'count') };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { DEFAULT_ZONES } from '../../domain/session/gait.js';
+import { DEFAULT_THRESHOLDS } from '../../../functions/shared/schemas/dog.js';
 import { createReasonError } from '../../utils/createReasonError.js';
 
 const CONNECTED_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
@@ -8,15 +8,15 @@ export function pickDogFields({ id, name, photoPath = null, walkMaxMs, trotMaxMs
         id,
         name,
         photoPath,
-        walkMaxMs: walkMaxMs ?? DEFAULT_ZONES.walkMaxMs,
-        trotMaxMs: trotMaxMs ?? DEFAULT_ZONES.trotMaxMs,
+        walkMaxMs: walkMaxMs ?? DEFAULT_THRESHOLDS.walkMaxMs,
+        trotMaxMs: trotMaxMs ?? DEFAULT_THRESHOLDS.trotMaxMs,
     };
 }
 
 /** Copies what a recording needs, so that a later edit or deletion of the dog or treadmill cannot change it. */
 export function buildHeader({ id, name, dog, treadmill, sensorId, workout, durationLimitSec, context, route }) {
     const recordedDog = dog ? pickDogFields(dog) : null;
-    const { walkMaxMs, trotMaxMs } = recordedDog ?? DEFAULT_ZONES;
+    const { walkMaxMs, trotMaxMs } = recordedDog ?? DEFAULT_THRESHOLDS;
     return {
         id,
         name: name ?? dog.name,

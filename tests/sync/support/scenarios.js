@@ -4,8 +4,6 @@ import { addDog, addSession } from '../../support/fixtures.js';
 import { startPhone, startSyncedPhone } from './phones.js';
 import { writeShare } from './server.js';
 
-export const DAY_MILLIS = 86_400_000;
-
 export const loadDog = async (phone, dog) => (await phone.store.loadRecords('dog')).find(({ id }) => id === dog.id);
 export const loadSessions = (phone, dog) => phone.store.loadSessions({ dogId: dog.id });
 export const loadSessionIds = async (phone, dog) => (await loadSessions(phone, dog)).map((session) => session.id);
