@@ -391,7 +391,7 @@ describe('a member', () => {
         await press('Leave');
         await screen.findByText('You left Juno.');
 
-        expect(await app.services.store.loadRecords('dog')).toEqual([]);
+        await waitFor(async () => expect(await app.services.store.loadRecords('dog')).toEqual([]));
     });
 
     test('loses the dog when the share expires while the phone is offline', async () => {

@@ -5,19 +5,22 @@ import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import RowCard from '../../components/ui/RowCard.jsx';
 import Screen from '../../components/ui/Screen.jsx';
+import { useAdapters } from '../../context/AdaptersContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useCodeForm } from '../../hooks/useCodeForm.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { waitForOwnedDog } from '../../services/sharing/waitForOwnedDog.js';
 
 export default function ClaimDogScreen({ navigation }) {
+    const { clock } = useAdapters();
     const { sharing, store } = useServices();
     const { showToast } = useToast();
     const isOnline = useIsOnline();
 
     const { control, submit, isSubmitting } = useCodeForm(async (code) => {
         const dogId = await sharing.claimDog(code);
-        const dog = (await store.loadRecords('dog')).find(({ id }) => id === dogId);
+        const dog = await waitForOwnedDog({ store, clock }, dogId);
         if (dog) {
             showToast({ message: `You’re now ${dog.name}’s owner.`, tone: 'success' });
             navigation.replace('DogProfile', { dogId });
