@@ -7,7 +7,7 @@ import { useFormatter } from '../context/FormatterContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
 import { useToast } from '../context/ToastContext.jsx';
 import { correctSession } from '../domain/session/correctSession.js';
-import { buildCorrection, createCorrectionSchema, getCorrectionDefaults } from '../services/progress/correctionForm.js';
+import { buildCorrection, createCorrectionSchema, getCorrectionDefaults } from '../domain/session/correctionForm.js';
 import { formatClock } from '../utils/formatDuration.js';
 import { useEditorForm } from './useEditorForm.js';
 import { useRecordableDogs } from './useRecordableDogs.js';

@@ -17,7 +17,7 @@ export function getEntrantRowHeight(fontScale) {
     return Math.ceil(VERTICAL_SPACE + TEXT_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
 }
 
-/** `position` is the place in the queue, if the entrant is in it. */
+/** `position` is the 1-based index in the queue, if the entrant is in it. */
 export default function EntrantRow({ entrant, position, detail, hasHandle, isDragged, onPress }) {
     const styles = useThemedStyles(createStyles);
 

@@ -38,7 +38,7 @@ function getBadge(run, { competition: { metric, runSec }, ranking }) {
     };
 }
 
-/** Says what a live run is waiting for, or which place it is heading for. */
+/** Shows the status of a live run, or its projected rank. */
 export default function LiveRunBadge({ run, event }) {
     return <Badge {...getBadge(run, event)} />;
 }

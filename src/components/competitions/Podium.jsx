@@ -11,7 +11,7 @@ import Touchable from '../ui/Touchable.jsx';
 import EntrantAvatar from './EntrantAvatar.jsx';
 
 // In display order, from left to right.
-const STEPS = [
+const PODIUM_STEPS = [
     { rank: 2, color: 'silver', height: 62, avatarSize: 48 },
     { rank: 1, color: 'gold', height: 88, avatarSize: 60 },
     { rank: 3, color: 'bronze', height: 46, avatarSize: 48 },
@@ -23,9 +23,9 @@ const DIGIT_WIDTH = 11;
 
 /** False when large text or a long result would overflow its step. The first three are then listed like the rest. */
 export function fitsPodium(ranked, resultFormat, { width, fontScale }) {
-    const stepWidth = (width - HORIZONTAL_SPACE) / STEPS.length;
+    const stepWidth = (width - HORIZONTAL_SPACE) / PODIUM_STEPS.length;
     return ranked
-        .slice(0, STEPS.length)
+        .slice(0, PODIUM_STEPS.length)
         .every(({ bestRun }) => resultFormat.formatValue(bestRun).length * DIGIT_WIDTH * fontScale <= stepWidth);
 }
 
@@ -71,7 +71,7 @@ function PodiumStep({ step, standing, resultFormat, onSelect }) {
 export default function Podium({ ranked, resultFormat, onSelect }) {
     return (
         <Card isFeature style={styles.podium}>
-            {STEPS.map((step) => (
+            {PODIUM_STEPS.map((step) => (
                 <PodiumStep
                     key={step.rank}
                     step={step}

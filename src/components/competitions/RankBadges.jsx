@@ -5,7 +5,7 @@ import { formatOrdinal } from '../../domain/competition/competitionText.js';
 import { PODIUM_SIZE } from '../../domain/competition/ranking.js';
 import Badge from '../ui/Badge.jsx';
 
-/** The overall and class places of a result of `getStanding`. */
+/** The overall and class ranks of a result of `getStanding`. */
 export default function RankBadges({ standing: { rank, classRank, entrant } }) {
     const isOnPodium = rank <= PODIUM_SIZE;
 

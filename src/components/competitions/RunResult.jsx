@@ -13,7 +13,7 @@ import RankBadges from './RankBadges.jsx';
 import RunDial from './RunDial.jsx';
 import VoidRunDialog from './VoidRunDialog.jsx';
 
-/** The result of `run`, and the place that its entrant now holds. */
+/** The result of `run`, and the rank that its entrant now holds. */
 export default function RunResult({ event, run }) {
     const { competitions } = useServices();
     const formatter = useFormatter();

@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useFormatter } from '../../context/FormatterContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { describeSession } from '../../domain/session/describeSession.js';
+import { STEP_GAIT_LABELS } from '../../domain/workout/describeWorkout.js';
 import { formatClock } from '../../utils/formatDuration.js';
 import { BEST_LABELS } from '../progress/bestLabels.js';
 import AppText from '../ui/AppText.jsx';
@@ -44,20 +45,21 @@ export default function SessionHeadlineCard({ dog, session, newBests }) {
             <AppText>{describeSession(session, dog.name)}</AppText>
             <GaitBar session={session} height={10} />
             <View style={styles.legend}>
-                <GaitTime tone="walk" label="Walk" durationSec={session.walkSec} />
-                <GaitTime tone="trot" label="Trot" durationSec={session.trotSec} />
-                <GaitTime tone="run" label="Run" durationSec={session.runSec} />
+                <GaitTime gait="walk" durationSec={session.walkSec} />
+                <GaitTime gait="trot" durationSec={session.trotSec} />
+                <GaitTime gait="run" durationSec={session.runSec} />
             </View>
         </Card>
     );
 }
 
-function GaitTime({ tone, label, durationSec }) {
+function GaitTime({ gait, durationSec }) {
     const { tones } = useTheme();
+    const label = STEP_GAIT_LABELS[gait];
 
     return (
         <View accessible aria-label={`${label}: ${formatClock(durationSec)}`} style={styles.gaitTime}>
-            <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />
+            <View style={[styles.dot, { backgroundColor: tones[gait].color }]} />
             <AppText variant="caption">{label}</AppText>
             <AppText variant="captionStrong">{formatClock(durationSec)}</AppText>
         </View>

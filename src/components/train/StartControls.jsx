@@ -10,7 +10,7 @@ import WorkoutPicker from '../workouts/WorkoutPicker.jsx';
 
 const MIN_START_WIDTH = 168;
 
-/** Start with the workout option beside it, or what stands in the way of recording. */
+/** The Start button and the workout picker, or the reason why the user cannot record. */
 export default function StartControls({ dog, treadmill }) {
     const navigation = useNavigation();
     const { fontScale } = useWindowDimensions();

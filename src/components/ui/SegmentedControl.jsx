@@ -9,7 +9,7 @@ import Touchable from './Touchable.jsx';
 const MAX_EQUAL_SEGMENT_COUNT = 2;
 
 /** One choice among two to four `options` (`{ value, label }`). */
-export default function SegmentedControl({ label, options, value, onChange, isDisabled }) {
+export default function SegmentedControl({ label, options, value, onChange }) {
     const styles = useThemedStyles(createStyles);
     const isNarrow = useIsNarrowLayout();
     const hasEqualWidths = !isNarrow && options.length <= MAX_EQUAL_SEGMENT_COUNT;
@@ -24,7 +24,6 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
                         role="radio"
                         label={option.label}
                         aria-checked={isSelected}
-                        isDisabled={isDisabled}
                         onPress={() => onChange(option.value)}
                         style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
                     >

@@ -11,7 +11,7 @@ import {
     getStepFormValues,
     getStepFromForm,
     isTimedStep,
-} from '../../services/workouts/stepForm.js';
+} from '../../domain/workout/stepForm.js';
 import ChoiceField from '../form/ChoiceField.jsx';
 import NumberField from '../form/NumberField.jsx';
 import BottomSheet from '../ui/BottomSheet.jsx';

@@ -12,7 +12,7 @@ import Figure from '../../ui/Figure.jsx';
 /** The session's main figures as the form would leave them. `previewSession(formValues)` is null for invalid values. */
 export default function CorrectionPreview({ control, session, previewSession }) {
     const { distance, speed } = useFormatter();
-    // Deferred, because summarizing a long session must not hold up a drag.
+    // Deferred, because summarizing a long session must not block a drag.
     const corrected = previewSession(useDeferredValue(useWatch({ control })));
     const figures = [
         { label: 'Distance', field: 'distanceM', format: distance.format, unit: distance.symbol },

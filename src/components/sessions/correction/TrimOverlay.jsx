@@ -13,7 +13,7 @@ const DRAG_ACTIVATION_DISTANCE = 2;
 const LINE_OVERHANG = 1;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** A speed chart's overlay: a draggable handle at each end of the kept part, and a veil over the rest. */
+/** A speed chart's overlay: a draggable handle at each end of the kept part, and a scrim over the rest. */
 export default function TrimOverlay({ control, durationSec }) {
     const styles = useThemedStyles(createStyles);
     const { left, right, top, bottom, scaleX } = useChartPlot();
@@ -23,8 +23,8 @@ export default function TrimOverlay({ control, durationSec }) {
 
     return (
         <View style={[styles.layer, { top, height: bottom - top }]}>
-            <View style={[styles.veil, { left: left - LINE_OVERHANG, width: startX - left + LINE_OVERHANG }]} />
-            <View style={[styles.veil, { left: endX, width: right - endX + LINE_OVERHANG }]} />
+            <View style={[styles.scrim, { left: left - LINE_OVERHANG, width: startX - left + LINE_OVERHANG }]} />
+            <View style={[styles.scrim, { left: endX, width: right - endX + LINE_OVERHANG }]} />
             <View style={[styles.selection, { left: startX, width: endX - startX }]} />
             <TrimHandle edge={start} icon="chevron-back" />
             <TrimHandle edge={end} icon="chevron-forward" />
@@ -70,7 +70,7 @@ function TrimHandle({ edge, icon }) {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         layer: { position: 'absolute', left: 0, right: 0 },
-        veil: { position: 'absolute', height: '100%', backgroundColor: withOpacity(colors.card, 0.78) },
+        scrim: { position: 'absolute', height: '100%', backgroundColor: withOpacity(colors.card, 0.78) },
         selection: { position: 'absolute', height: '100%', borderWidth: 2, borderRadius: 4, borderColor: colors.chart },
         handle: {
             position: 'absolute',

@@ -1,7 +1,7 @@
 import { number, object, string } from 'yup';
 
 import { LIMITS } from '../../../functions/shared/limits.js';
-import { getMaxRollerDiameterMm } from '../../domain/session/correctSession.js';
+import { getMaxRollerDiameterMm } from './correctSession.js';
 import { createDecimalSchema } from '../../utils/createDecimalSchema.js';
 
 export function createCorrectionSchema(session, formatter) {
