@@ -118,6 +118,16 @@ describe('finishing', () => {
         expect(phone.recording.getSnapshot().sessionIds).toEqual([id]);
     });
 
+    test('uses the default thresholds when an unsent edit crosses another phone’s', async () => {
+        const station = await phone.addStation();
+        const id = phone.recording.startSession({ ...station, dog: { ...station.dog, walkMaxMs: 3.5, trotMaxMs: 3 } });
+        await phone.advanceSec(2.1);
+        station.sensor.setRevolutionsPerSec(10);
+        await phone.advanceSec(20);
+
+        expect(await phone.recording.finish(id)).toMatchObject({ walkMaxMs: 1.8, trotMaxMs: 4 });
+    });
+
     test('finishAll saves what was recorded and drops a session that never started', async () => {
         const walk = await phone.recordWalk(20);
         const waiting = await phone.startSession();
