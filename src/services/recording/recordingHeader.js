@@ -4,13 +4,9 @@ import { createReasonError } from '../../utils/createReasonError.js';
 const CONNECTED_STATUSES = ['settling', 'waiting', 'recording', 'closing', 'paused'];
 
 export function pickDogFields({ id, name, photoPath = null, walkMaxMs, trotMaxMs }) {
-    return {
-        id,
-        name,
-        photoPath,
-        walkMaxMs: walkMaxMs ?? DEFAULT_THRESHOLDS.walkMaxMs,
-        trotMaxMs: trotMaxMs ?? DEFAULT_THRESHOLDS.trotMaxMs,
-    };
+    // An unsent edit of one threshold can cross another phone's edit of the other, and no session with those is valid.
+    const zones = walkMaxMs < trotMaxMs ? { walkMaxMs, trotMaxMs } : DEFAULT_THRESHOLDS;
+    return { id, name, photoPath, ...zones };
 }
 
 /** Copies what a recording needs, so that a later edit or deletion of the dog or treadmill cannot change it. */
