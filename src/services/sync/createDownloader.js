@@ -8,6 +8,7 @@ import { createSubscriptionPool } from './createSubscriptionPool.js';
 import { OVERLAP_MILLIS } from './downloadCursor.js';
 
 const IDLE_INTERVAL_MILLIS = 15 * 60_000;
+const DELETION_KEY = 'deletion';
 
 /** Decides when to pull, and runs the live listeners, while `isConnected()`. */
 export function createDownloader({ store, remoteDatabase, status, clock, isConnected, onError }) {
@@ -33,6 +34,16 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
     const competitions = createCompetitionPuller({ store, remoteDatabase, pullScope });
     const pullAccount = createAccountPuller({ store, remoteDatabase, pullScope, dogs, competitions, status, clock });
 
+    /**
+     * A denial can mean that the account was deleted. While the marker has a listener, the SDK answers each read of it
+     * from that listener, so only a new one asks the server.
+     */
+    function checkDeletionAfter(error) {
+        if (error.reason === 'forbidden') {
+            subscriptions.restart(DELETION_KEY);
+        }
+    }
+
     async function downloadAll() {
         cancelScheduledDownload();
         status.updateSnapshot({ isDownloading: true });
@@ -40,6 +51,7 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
             await pullAccount();
         } catch (error) {
             status.updateSnapshot({ isDownloading: false, isDownloadStalled: true });
+            checkDeletionAfter(error);
             throw error;
         }
         status.updateSnapshot({ isDownloading: false, isDownloadStalled: false });
@@ -64,8 +76,11 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
 
     const subscriptions = createSubscriptionPool({
         isConnected,
-        onError(error) {
+        onError(error, key) {
             onError(error);
+            if (key !== DELETION_KEY) {
+                checkDeletionAfter(error);
+            }
             scheduleFollowUp();
         },
     });
@@ -78,7 +93,7 @@ export function createDownloader({ store, remoteDatabase, status, clock, isConne
         onDeleted: () => status.updateSnapshot({ isAccountDeleted: true }),
     });
     const unsubscribes = [
-        subscriptions.subscribe('deletion', definitions.defineDeletionListener()),
+        subscriptions.subscribe(DELETION_KEY, definitions.defineDeletionListener()),
         subscriptions.subscribe('dogList', definitions.defineDogListListeners()),
         ...['dog', 'share', 'competition'].map((type) => store.getCollection(type).subscribe(subscriptions.updateAll)),
         store.outbox.subscribe(subscriptions.updateAll),

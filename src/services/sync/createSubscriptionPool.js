@@ -19,7 +19,7 @@ export function createSubscriptionPool({ isConnected, onError }) {
         function handleError(error) {
             if (isCurrent()) {
                 stopListeners(subscription);
-                onError(error);
+                onError(error, subscription.key);
             }
         }
         try {
@@ -46,7 +46,12 @@ export function createSubscriptionPool({ isConnected, onError }) {
     return {
         /** Returns the function that unsubscribes. */
         subscribe(key, definition) {
-            const subscription = subscriptionsByKey.get(key) ?? { definition, subscriberCount: 0, signature: null };
+            const subscription = subscriptionsByKey.get(key) ?? {
+                key,
+                definition,
+                subscriberCount: 0,
+                signature: null,
+            };
             subscriptionsByKey.set(key, subscription);
             subscription.subscriberCount += 1;
             updateSubscription(subscription, true);
@@ -57,6 +62,13 @@ export function createSubscriptionPool({ isConnected, onError }) {
                     subscriptionsByKey.delete(key);
                 }
             };
+        },
+        restart(key) {
+            const subscription = subscriptionsByKey.get(key);
+            if (subscription) {
+                stopListeners(subscription);
+                updateSubscription(subscription, true);
+            }
         },
         updateAll: () => subscriptionsByKey.forEach((subscription) => updateSubscription(subscription)),
         restartFailed: () => subscriptionsByKey.forEach((subscription) => updateSubscription(subscription, true)),
