@@ -12,7 +12,7 @@ import { toCalendarDate } from '../../src/utils/calendarDate.js';
 import { buildStoredRecord } from '../support/buildStoredRecord.js';
 import { createSignedInClient, createUniqueEmail, markEmailVerified } from '../support/emulators.js';
 import { addDog, addSession, addTreadmill } from '../support/fixtures.js';
-import { press, typeText, waitForRoute } from '../support/interactions.js';
+import { press, queryButton, setOnline, typeText, waitForRoute } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
 
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -21,9 +21,7 @@ const CODE_PATTERN = /^\w{3}-\w{3}$/;
 const callAs = async ({ firebase }, name, data) => (await httpsCallable(firebase.functions, name)(data)).data;
 const getAccount = ({ adapters, userId, email }) => ({ firebase: adapters.firebase, userId, email });
 const openDogList = (app) => app.navigate('Tabs', { screen: 'Dogs' });
-const setOnline = (app, isOnline) => act(async () => app.adapters.network.setOnline(isOnline));
 const findButton = (name) => screen.findByRole('button', { name });
-const queryButton = (name) => screen.queryByRole('button', { name });
 
 function writeRecord({ firebase }, path, record) {
     return setDoc(doc(firebase.firestore, path), encodeDocument(record));

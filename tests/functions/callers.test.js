@@ -8,8 +8,8 @@ import { closeConnections, createCaller, createSignedOutCaller, getOutcome, pass
 import { seedCompetition, seedDocuments, seedDog } from './support/serverData.js';
 
 const MEMBER_NAMES = Object.keys(SHARE_TERMS_BY_MEMBER);
-const DOG_ACTORS = [...MEMBER_NAMES, 'stranger', 'owner'];
-const COMPETITION_ACTORS = ['stranger', 'formerHolder', 'coOrganizer', 'owner'];
+const DOG_ACTORS = [...MEMBER_NAMES, 'nonMember', 'owner'];
+const COMPETITION_ACTORS = ['nonMember', 'formerHolder', 'coOrganizer', 'owner'];
 const EDITORS = { owner: 'ok', coowner: 'ok' };
 const OWNER = { owner: 'ok' };
 const HOLDER = { coOrganizer: 'ok', owner: 'locked', formerHolder: 'locked' };
@@ -161,7 +161,7 @@ describe.each(ALL_CALLABLES)('%s', (name, buildRequest) => {
         ];
         const outcomes = [];
         for (const malformedRequest of malformedRequests) {
-            outcomes.push(await getOutcome(accounts.stranger.call(name, malformedRequest)));
+            outcomes.push(await getOutcome(accounts.nonMember.call(name, malformedRequest)));
         }
 
         expect(outcomes).toEqual(malformedRequests.map(() => 'invalid'));

@@ -20,7 +20,7 @@ const ACTOR_NAMES = [
     'coOrganizer',
     'formerHolder',
     'invitee',
-    'stranger',
+    'nonMember',
     'signedOut',
 ];
 const NOBODY = [];

@@ -62,10 +62,10 @@ describe.each([
         expect(await isAllowed(write(getSecondPhone(), await seedCompetition(), LOST_AT))).toBe(false);
     });
 
-    test("is refused from a stranger who sends the creating phone's deviceId", async () => {
-        const stranger = { ...getActor('stranger'), deviceId: getActor('owner').deviceId };
+    test("is refused from a non-member who sends the creating phone's deviceId", async () => {
+        const nonMember = { ...getActor('nonMember'), deviceId: getActor('owner').deviceId };
 
-        expect(await isAllowed(write(stranger, await seedCompetition(), LOST_AT))).toBe(false);
+        expect(await isAllowed(write(nonMember, await seedCompetition(), LOST_AT))).toBe(false);
     });
 
     test("is accepted from the owner's second phone once it holds the lock", async () => {

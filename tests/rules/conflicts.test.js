@@ -135,7 +135,7 @@ describe.each([
         return { owner, path };
     }
 
-    test.each(['owner', 'stranger'])('cannot be created again by the %s', async (name) => {
+    test.each(['owner', 'nonMember'])('cannot be created again by the %s', async (name) => {
         const { path } = await seedTombstone();
         const record = buildStoredRecord(type, getActor(name), { updatedAt: Date.now() });
 
