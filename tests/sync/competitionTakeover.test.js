@@ -129,3 +129,15 @@ test("shows a co-organizer's runs, voids and queue changes live on the former ho
     expect(await listRankedNames(organizer)).toEqual(['Bruno']);
     expect(await listQueuedNames(organizer)).toEqual(['Pip', 'Rex']);
 });
+
+test("refuses another runSec after a takeover, although the former holder's runs have not arrived", async () => {
+    const phoneA = await startOrganizer();
+    const code = await createCode(phoneA);
+    phoneA.goOffline();
+    await completeRuns(phoneA, [5]);
+    const phoneB = await startCoOrganizer(phoneA, code);
+
+    const update = phoneB.competitions.updateCompetition(phoneB.competitionId, { runSec: 30 });
+
+    await expect(update).rejects.toMatchObject({ reason: 'format-fixed' });
+});

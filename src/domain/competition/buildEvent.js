@@ -22,6 +22,8 @@ export function buildEvent({ competition, lock, entrants, runs, device }) {
         ...lockState,
         isOwner: competition.ownerId === device.userId,
         isEditable: lockState.isHolder && competition.status !== 'done',
+        // After a takeover, the former holder may have runs that have not uploaded yet.
+        isFormatFixed: competition.status !== 'draft' || Object.keys(lock?.lockHistory ?? {}).length > 0,
         withheldRunCount: knownRuns.length - records.runs.length,
         queue: getQueue(records),
         ranking: rankEntrants({ ...records, metric: competition.metric }),

@@ -98,12 +98,12 @@ function CompetitionForm({ event }) {
                     hasRuns={hasRuns}
                 />
             </Card>
-            {hasRuns ? (
+            {event?.isFormatFixed ? (
                 <Banner
                     icon="lock-closed"
                     tone="neutral"
                     title={describeFormat(competition)}
-                    message="The first run fixed the run time and the ranking, so that all dogs are measured alike."
+                    message={`${hasRuns ? 'The first run' : 'Moving to another phone'} fixed the run time and the ranking, so that all dogs are measured alike.`}
                 />
             ) : (
                 <Card>

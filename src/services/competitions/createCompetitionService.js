@@ -12,12 +12,15 @@ export function createCompetitionService({ store, sync, recording, callFunction,
     const requestIdByCode = new Map();
 
     async function updateCompetition(id, changes) {
-        const { competition } = await loadHeldEvent(id);
+        const { competition, isFormatFixed } = await loadHeldEvent(id);
         const isFormatChanged = ['runSec', 'metric'].some(
             (field) => field in changes && changes[field] !== competition[field],
         );
-        if (isFormatChanged && (competition.status !== 'draft' || runActions.findRecordingId(id))) {
-            throw createReasonError('format-fixed', `runSec and metric of ${id} are fixed by its first run`);
+        if (isFormatChanged && (isFormatFixed || runActions.findRecordingId(id))) {
+            throw createReasonError(
+                'format-fixed',
+                `runSec and metric of ${id} are fixed by its first run or a takeover`,
+            );
         }
         await store.saveRecord('competition', { id }, changes);
     }
