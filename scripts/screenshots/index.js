@@ -28,7 +28,7 @@ async function loadScenarios(filters) {
     return matches;
 }
 
-async function runScenario(browser, { id, account = 'owner', run, ...pageOptions }, scale) {
+async function runScenario(browser, { id, account = 'owner', expectedError, run, ...pageOptions }, scale) {
     const { page, consoleProblems } = await openPreview(browser, pageOptions);
 
     async function capture(name, options) {
@@ -41,7 +41,7 @@ async function runScenario(browser, { id, account = 'owner', run, ...pageOptions
         const driver = createDriver(page);
         const accountDetails = account === 'signed-out' ? {} : await driver.signInAs(account);
         await run({ ...driver, ...accountDetails, page, capture });
-        if (consoleProblems.length > 0) {
+        if (consoleProblems.some((problem) => !expectedError?.test(problem))) {
             throw new Error('The page logged errors or warnings.');
         }
     } catch (error) {

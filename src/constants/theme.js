@@ -62,7 +62,7 @@ export const LIGHT_THEME = {
         background: '#f5f7fb',
         card: '#ffffff',
         input: '#e8edf5',
-        track: '#e8edf5',
+        track: '#dfe6f1',
         text: '#111827',
         secondaryText: '#4b5563',
         placeholder: '#5f6876',

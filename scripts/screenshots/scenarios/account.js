@@ -37,6 +37,37 @@ export const scenarios = [
         },
     },
     {
+        name: 'failures',
+        account: 'empty',
+        expectedError: /route\.params|Simulated read failure/,
+        async run({ capture, evaluate, fill, goBack, navigate, password, press, waitForText }) {
+            // The screen throws without its route parameters.
+            await navigate('SessionSummary');
+            await waitForText('This screen hit a problem');
+            await capture('screen-error');
+            await goBack();
+
+            await evaluate(({ adapters }) => adapters.firebase.auth.signOut());
+            await waitForText('Your sign-in has expired');
+            await capture('auth-expired');
+
+            await evaluate(({ adapters }) => {
+                adapters.storage.getItem = () => Promise.reject(new Error('Simulated read failure'));
+            });
+            await fill('Password', password);
+            await press('Sign in');
+            await waitForText('Trotwell couldn’t open your data');
+            await capture('launch-error');
+
+            await evaluate(({ adapters }) => {
+                adapters.storage.getItem = () => new Promise(() => {});
+            });
+            await press('Try again');
+            await waitForText('Opening Trotwell…');
+            await capture('launch-loading');
+        },
+    },
+    {
         name: 'large-text',
         account: 'unverified',
         width: 320,

@@ -140,6 +140,12 @@ export const scenarios = [
             await navigate('History');
             await waitForText('That didn’t load');
             await capture('history-error');
+            await evaluate(({ services }) => {
+                services.store.loadSessions = () => new Promise(() => {});
+            });
+            await navigate('Progress', { dogId: seed.dogs.bruno.id });
+            await waitForText('Loading…');
+            await capture('progress-loading');
         },
     },
     {
