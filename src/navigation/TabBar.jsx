@@ -1,5 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +8,17 @@ import LiveSessionBar from '../components/live/LiveSessionBar.jsx';
 import AppText from '../components/ui/AppText.jsx';
 import Icon from '../components/ui/Icon.jsx';
 import Touchable from '../components/ui/Touchable.jsx';
-import { RADIUS, SPACING } from '../constants/theme.js';
+import { RADIUS, SPACING, withOpacity } from '../constants/theme.js';
 import { useAdapters } from '../context/AdaptersContext.jsx';
+import { useTheme } from '../context/ThemeContext.jsx';
 import { useThemedStyles } from '../hooks/useThemedStyles.js';
 import { tabRoutes } from './tabRoutes.js';
 
 // VoiceOver has no tab role, and derives "tab, 1 of 4" from this role on the native parent view.
 const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
+// Content that scrolls under the bar has faded out before it reaches the gap below it.
+const FADE_LOCATIONS = [0, 0.6];
 
 export default function TabBar({ state, navigation }) {
     const { haptics } = useAdapters();
@@ -21,6 +26,8 @@ export default function TabBar({ state, navigation }) {
     const isFocused = useIsFocused();
     const insets = useSafeAreaInsets();
     const styles = useThemedStyles(createStyles);
+    const { background } = useTheme().colors;
+    const fadeColors = [withOpacity(background, 0), background];
 
     function selectTab(index) {
         const route = state.routes[index];
@@ -36,6 +43,7 @@ export default function TabBar({ state, navigation }) {
             onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
             style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
         >
+            <LinearGradient colors={fadeColors} locations={FADE_LOCATIONS} style={styles.fade} />
             {isFocused && <LiveSessionBar />}
             <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.bar}>
                 {tabRoutes.map(({ name, icon }, index) => {
@@ -78,6 +86,7 @@ const createStyles = ({ colors, shadows }) =>
             gap: SPACING.sm,
             pointerEvents: 'box-none',
         },
+        fade: { position: 'absolute', top: 0, bottom: 0, left: -SPACING.md, right: -SPACING.md, pointerEvents: 'none' },
         bar: {
             height: 64,
             flexDirection: 'row',
