@@ -14,8 +14,9 @@ import { startTestBackend } from '../dev/stack/startTestBackend.js';
 // Test files that share a Firestore emulator at the same time fail each other's commits with lock timeouts.
 // So the shards run in parallel, each with its own backend and one file at a time.
 const PROJECTS_BY_SHARD = [
-    ['unit', 'rules', 'emulator', 'native', 'browser'],
-    ['adapters', 'ios', 'android'],
+    ['emulator', 'browser'],
+    ['ios', 'rules', 'adapters'],
+    ['android', 'unit', 'native'],
 ];
 
 /** Runs `projects` against the backend that was started last, and resolves Jest's results. */
